@@ -1,0 +1,84 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import type { Permission, Reminders, ReminderTarget } from './reminders';
+
+const CHANNEL_ID = 'routines';
+
+const targetSchema = z.object({ childId: z.string(), planId: z.string(), date: z.string() });
+
+export function createDeviceReminders(): Reminders {
+  // With no handler, a reminder is not shown while the app is open.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => {
+      // A fresh Android install reads "denied", and differs from a refusal only by `canAskAgain`.
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (status === 'granted') return 'granted';
+      return canAskAgain ? 'notAsked' : 'denied';
+    },
+    requestPermission: async (): Promise<Permission> => {
+      await createChannel();
+      const { status } = await Notifications.requestPermissionsAsync();
+      return status === 'granted' ? 'granted' : 'denied';
+    },
+    schedule: async ({ id, instant, title, body, target }) => {
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: target ?? {} },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: instant,
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+    cancel: async (ids) => {
+      await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+    },
+    onTap,
+    dismissExcept: async (childIds) => {
+      for (const shown of await Notifications.getPresentedNotificationsAsync()) {
+        const target = targetOf(shown);
+        if (target && !childIds.includes(target.childId)) {
+          await Notifications.dismissNotificationAsync(shown.request.identifier);
+        }
+      }
+    },
+  };
+}
+
+/** Android prompts for permission only once a channel exists, and a restored phone has none. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Routine reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function onTap(listener: (target: ReminderTarget) => void): () => void {
+  function report(response: Notifications.NotificationResponse | null): void {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    const target = targetOf(response.notification);
+    if (target) listener(target);
+  }
+
+  report(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  return () => subscription.remove();
+}
+
+function targetOf(notification: Notifications.Notification): ReminderTarget | undefined {
+  return targetSchema.safeParse(notification.request.content.data).data;
+}
