@@ -1,0 +1,75 @@
+import { inTimeOrder, type Entry } from '../entries/entry';
+import { shiftDate, type DateRange } from '../time/dates';
+import { HOUR } from '../time/loggedTime';
+import type { Source } from './evidence';
+import type { Log } from './log';
+import type { MeasureKind } from './measures';
+import { wakingStarts } from './sleepPeriods';
+
+export const WINDOW_HOURS = [24, 48, 72] as const;
+export type WindowHours = (typeof WINDOW_HOURS)[number];
+
+/** The hours up to an event's minute. Both ends are included, and the event itself is not. */
+export type Window = { start: number; end: number; eventId: string };
+
+export function windowBefore(event: Entry, hours: WindowHours): Window {
+  return { start: event.instant - hours * HOUR, end: event.instant, eventId: event.id };
+}
+
+export function isInWindow(source: Source, window: Window): boolean {
+  return (
+    source.instant >= window.start && source.instant <= window.end && source.id !== window.eventId
+  );
+}
+
+export function startsBeforeLogging(window: Window, loggingStart: number | null): boolean {
+  return loggingStart === null || window.start < loggingStart;
+}
+
+/**
+ * The dates to read for events in a range. A night counts whole, so its pieces are needed on
+ * either side of a window, and an entry logged in another zone can carry a date one further off.
+ */
+export function datesBehindWindows({ from, to }: DateRange, hours: WindowHours): DateRange {
+  return { from: shiftDate(from, -hours / 24 - 3), to: shiftDate(to, 2) };
+}
+
+/** How many of the windows hold one of a measure's sources. Both lists are in time order. */
+export function countWindows(
+  log: Log,
+  kind: MeasureKind,
+  sources: Source[],
+  windows: Window[],
+): number {
+  const seen =
+    kind === 'nightWakings' ? inTimeOrder([...sources, ...wakingsOnTheirOwn(log)]) : sources;
+  let count = 0;
+  let first = 0;
+  for (const window of windows) {
+    while (first < seen.length && seen[first].instant < window.start) first++;
+    if (first === seen.length) break;
+    const earliest = seen[first].id === window.eventId ? seen[first + 1] : seen[first];
+    if (earliest && earliest.instant <= window.end) count++;
+  }
+  return count;
+}
+
+/** How many of the sources lie in at least one window. Both lists are in time order. */
+export function countInAnyWindow(sources: Source[], windows: Window[]): number {
+  let count = 0;
+  let next = 0;
+  for (const source of sources) {
+    while (next < windows.length && windows[next].end < source.instant) next++;
+    if (next < windows.length && isInWindow(source, windows[next])) count++;
+  }
+  return count;
+}
+
+/** A night counts when it ends, but a 03:00 episode must see the waking that began at 02:50. */
+function wakingsOnTheirOwn(log: Log): Source[] {
+  return log.nights
+    .filter((night) => night.minutes !== null)
+    .flatMap((night) =>
+      wakingStarts(night).map((instant) => ({ id: 'waking', date: night.date, instant })),
+    );
+}

@@ -1,0 +1,86 @@
+import type { Locale } from '../../text/locale';
+import { capitalized, counted } from '../../text/phrases';
+import type { Comparison, Side } from '../comparison';
+import { MEASURES, type Measure } from '../measures';
+import { formatAmount, meanWords, MEASURE_WORDS, measureLabel } from './measureWords';
+
+const FEW_DAYS = 5;
+
+export type SideWords = {
+  title: string;
+  /** Null when the outcome was never recorded on this side. */
+  mean: { figure: string; unit: string } | null;
+  base: string;
+  hasFewDays: boolean;
+};
+
+export type ComparisonWords = {
+  title: string;
+  /** What the comparison rests on. It comes before the result. */
+  basis: string;
+  result: { sides: SideWords[] } | { nothingToCompare: string };
+  leftOut: string;
+};
+
+export function comparisonWords(
+  factor: Measure,
+  outcome: Measure,
+  comparison: Comparison,
+  locale: Locale,
+): ComparisonWords {
+  const { pairing, pairs, bothRecorded, factorNotRecorded, splitAt, upper, lower } = comparison;
+  const [upperTitle, lowerTitle] = sideTitles(factor, splitAt, locale);
+  const unrecorded = `${counted(factorNotRecorded, 'day')} with ${MEASURE_WORDS[factor.kind].basis} not recorded, and `;
+  const isSameDay = pairing === 'sameDay';
+
+  return {
+    title: isSameDay ? 'On the same day' : 'On the following night',
+    basis: isSameDay
+      ? `Both were recorded on ${bothRecorded} of ${pairs} days.`
+      : `Each day is paired with the night after it. Both were recorded in ${bothRecorded} of ${pairs} pairs.`,
+    result:
+      upper.days > 0 && lower.days > 0
+        ? {
+            sides: [
+              sideWords(upperTitle, upper, outcome, locale),
+              sideWords(lowerTitle, lower, outcome, locale),
+            ],
+          }
+        : { nothingToCompare: `Nothing to compare yet. ${whyOneSided(factor, comparison)}` },
+    leftOut: `Left out: ${factorNotRecorded > 0 ? unrecorded : ''}today.`,
+  };
+}
+
+function sideTitles(factor: Measure, splitAt: number | null, locale: Locale): [string, string] {
+  const label = measureLabel(factor);
+  if (splitAt === null) {
+    return factor.name === null
+      ? [`${label} logged`, `${label}: none logged`]
+      : [`${label} listed`, `${label} not listed`];
+  }
+  // For whole values, "over 2.4" and "over 2" are the same days, and the second is plainer.
+  const limit = MEASURES[factor.kind].unit === 'intensity' ? splitAt : Math.floor(splitAt);
+  const amount = formatAmount(factor, limit, locale);
+  return [`${label}: over ${amount}`, `${label}: ${amount} or under`];
+}
+
+function sideWords(title: string, side: Side, outcome: Measure, locale: Locale): SideWords {
+  const recordedDays = side.outcome?.recordedDays ?? 0;
+  return {
+    title,
+    mean: side.outcome && meanWords(outcome, side.outcome.mean, locale),
+    base: `${capitalized(MEASURE_WORDS[outcome.kind].basis)} recorded on ${recordedDays} of ${counted(side.days, 'day')}.`,
+    hasFewDays: recordedDays > 0 && recordedDays < FEW_DAYS,
+  };
+}
+
+function whyOneSided(factor: Measure, { upper, lower, splitAt }: Comparison): string {
+  const label = measureLabel(factor);
+  const keepLogging = `Log ${MEASURE_WORDS[factor.kind].toLog} on more days.`;
+  if (upper.days + lower.days === 0)
+    return `${label}: not recorded on any day that can be paired. ${keepLogging}`;
+  if (splitAt !== null) return `${label}: the same amount on every recorded day. ${keepLogging}`;
+  if (lower.days === 0)
+    return `${label}: logged on every recorded day, so there is no other kind of day. ${keepLogging}`;
+  return `${label}: none logged on any recorded day. ${keepLogging}`;
+}
