@@ -1,0 +1,61 @@
+import type { ChildProfile } from '../lib/children/child';
+import { deleteChildRows, listChildren, writeChild } from '../lib/children/childrenDb';
+import { eraseLeftovers } from '../lib/children/erase';
+import { bestEffort } from '../lib/storage/bestEffort';
+import type { Sql } from '../lib/storage/database';
+import { FIRST_RUN_SETTINGS, writeSettings, type Settings } from '../lib/storage/settings';
+import { useAppStore } from './useAppState';
+import { useLogChanged } from './useLog';
+import { useServices } from './useServices';
+
+/** Takes effect at once. If it cannot be stored, the next launch opens on another child at worst. */
+export function useChangeSettings(): (change: Partial<Settings>) => void {
+  const services = useServices();
+  const store = useAppStore();
+  return (change) => {
+    const settings = { ...store.getState().settings, ...change };
+    store.setState({ settings });
+    void bestEffort(writeSettings(services.settings, settings));
+  };
+}
+
+type ChildActions = {
+  save: (profile: ChildProfile, id?: string) => Promise<void>;
+  remove: (ids: string[]) => Promise<void>;
+  removeEverything: () => Promise<void>;
+};
+
+export function useChildActions(): ChildActions {
+  const services = useServices();
+  const store = useAppStore();
+  const changeSettings = useChangeSettings();
+  const logChanged = useLogChanged();
+
+  async function changeChildren(write: (transaction: Sql) => Promise<void>): Promise<void> {
+    const children = await services.database.transaction(async (transaction) => {
+      await write(transaction);
+      return listChildren(transaction);
+    });
+    store.setState({ children });
+  }
+
+  async function remove(ids: string[]): Promise<void> {
+    await changeChildren((transaction) => deleteChildRows(transaction, ids));
+    await eraseLeftovers(services);
+  }
+
+  return {
+    save: async (profile, id = services.newId()) => {
+      await changeChildren((transaction) =>
+        writeChild(transaction, { ...profile, id }, services.now()),
+      );
+      changeSettings({ activeChildId: id });
+      logChanged({ affectsReminders: true });
+    },
+    remove,
+    removeEverything: async () => {
+      await remove(store.getState().children.map((child) => child.id));
+      changeSettings(FIRST_RUN_SETTINGS);
+    },
+  };
+}
