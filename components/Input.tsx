@@ -43,7 +43,7 @@ export function InputButton({
 }
 
 const styles = StyleSheet.create({
-  labelled: { gap: 4 },
+  labelled: { gap: 6 },
   box: {
     minHeight: 46,
     paddingHorizontal: 12,

@@ -92,7 +92,7 @@ const Plot = memo(function Plot({
           stroke={colors.outline}
           strokeWidth={0.5}
         />
-        <Path testID="lines" d={linesPath(lines)} stroke={color} strokeWidth={1.25} />
+        <Path testID="lines" d={linesPath(lines)} stroke={color} strokeWidth={radius / 3} />
         {dots.map((dot) => (
           <Dot key={dot.x} {...dot} radius={radius} color={color} />
         ))}

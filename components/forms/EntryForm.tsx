@@ -8,13 +8,13 @@ import type { Entry, EntryType } from '../../lib/entries/entry';
 import { TYPE_NAMES } from '../../lib/entries/entryWords';
 import type { FormRequest } from '../../lib/entries/formRequest';
 import { SleepOverlapError } from '../../lib/entries/saveEntry';
-import { AppText } from '../AppText';
 import { Button } from '../Buttons';
 import { FormScreen } from '../fields/FormScreen';
 import { TextField } from '../fields/TextField';
 import { DateAndTimeField } from '../fields/TimeFields';
 import { Inset } from '../Screen';
 import { Section } from '../Section';
+import { FormCaption } from './FormCaption';
 import { SleepOverlap } from './SleepOverlap';
 
 /** What each of the six forms is given. */
@@ -65,13 +65,7 @@ export function EntryForm<Draft extends FieldValues, Checked extends CheckedEntr
         }
       }
     >
-      {item && (
-        <Inset>
-          <AppText variant="quiet" numberOfLines={2}>
-            Saving confirms “{item.title}”.
-          </AppText>
-        </Inset>
-      )}
+      <FormCaption showsTime={type !== 'sleep'} item={item} />
       {children}
       {type !== 'sleep' && (
         <Section icon="time" color={color} title="When">

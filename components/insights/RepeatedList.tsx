@@ -67,9 +67,13 @@ function CountCard({ row, hours }: { row: RepeatedRow; hours: WindowHours }): Re
         color={TYPE_LOOKS[MEASURES[row.measure.kind].type].color}
       />
       <AppText variant="small">{windowsSentence(row.windows)}</AppText>
-      {footnote && <AppText variant="quiet">{footnote}</AppText>}
+      {footnote && (
+        <AppText variant="quiet" style={styles.footnote}>
+          {footnote}
+        </AppText>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 4 } });
+const styles = StyleSheet.create({ card: { gap: 4 }, footnote: { fontSize: 12 } });

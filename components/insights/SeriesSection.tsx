@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TYPE_LOOKS } from '../../constants/looks';
 import { useLocale } from '../../hooks/useAppState';
 import { MEASURES } from '../../lib/insights/measures';
@@ -7,6 +8,7 @@ import { measureLabel } from '../../lib/insights/words/measureWords';
 import { coverageWords, seriesSummary, whatToLog } from '../../lib/insights/words/seriesWords';
 import type { LocalDate } from '../../lib/time/dates';
 import { AppText } from '../AppText';
+import { IconButton } from '../Buttons';
 import { SeriesChart } from '../charts/SeriesChart';
 import { Section } from '../Section';
 
@@ -16,19 +18,33 @@ type Props = {
   series: Series;
   part: keyof typeof CHART_HEIGHTS;
   onChoose: () => void;
+  onRemove?: () => void;
   touchedDate: LocalDate | null;
   onTouch: (date: LocalDate) => void;
   children?: ReactNode;
 };
 
-export function SeriesSection({ series, part, onChoose, children, ...touch }: Props): ReactNode {
+export function SeriesSection({
+  series,
+  part,
+  onChoose,
+  onRemove,
+  children,
+  ...touch
+}: Props): ReactNode {
   const locale = useLocale();
   const look = TYPE_LOOKS[MEASURES[series.measure.kind].type];
+  const title = measureLabel(series.measure);
   return (
     <Section
       {...look}
-      title={measureLabel(series.measure)}
-      aside={coverageWords(series)}
+      title={title}
+      aside={
+        <View style={styles.aside}>
+          <AppText variant="quiet">{coverageWords(series)}</AppText>
+          {onRemove && <IconButton icon="close" label={`Remove ${title}`} onPress={onRemove} />}
+        </View>
+      }
       chooser={{ label: part, onPress: onChoose }}
     >
       {series.recordedDays > 0 ? (
@@ -45,3 +61,7 @@ export function SeriesSection({ series, part, onChoose, children, ...touch }: Pr
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: { minHeight: 28, flexDirection: 'row', alignItems: 'center' },
+});

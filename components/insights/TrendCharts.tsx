@@ -6,7 +6,7 @@ import { buildTrend, type Selection } from '../../lib/insights/trend';
 import { measureLabel } from '../../lib/insights/words/measureWords';
 import { TODAY_NOTE } from '../../lib/insights/words/seriesWords';
 import type { LocalDate } from '../../lib/time/dates';
-import { Button, LinkButton } from '../Buttons';
+import { Button } from '../Buttons';
 import { Legend } from '../charts/Legend';
 import { Column, Inset } from '../Screen';
 import { ComparisonSection } from './ComparisonSection';
@@ -48,16 +48,11 @@ export function TrendCharts({
             series={series}
             part="Factor"
             onChoose={() => setChoosing(place)}
+            onRemove={
+              factors.length > 1 ? () => onSelect(withFactor(selection, place, null)) : undefined
+            }
             {...touch}
-          >
-            {factors.length > 1 && (
-              <LinkButton
-                label="Remove"
-                spokenLabel={`Remove ${measureLabel(series.measure)}`}
-                onPress={() => onSelect(withFactor(selection, place, null))}
-              />
-            )}
-          </SeriesSection>
+          />
         ))}
         <SeriesSection
           series={outcome}
