@@ -6,6 +6,7 @@ import type {
 import type { LEGAL_PAGES } from '../constants/notices';
 import type { Child } from '../lib/children/child';
 import type { FormRequest } from '../lib/entries/formRequest';
+import type { WindowHours } from '../lib/insights/windows';
 import type { Plan } from '../lib/routines/plan';
 import type { LocalDate } from '../lib/time/dates';
 
@@ -25,7 +26,7 @@ export type Routes = {
   Plan: { childId: string; plan?: Plan };
   Trend: undefined;
   MultiFactor: undefined;
-  EventReview: { eventId: string } | undefined;
+  EventReview: { eventId: string; hours?: WindowHours } | undefined;
   RepeatedEvents: undefined;
   HowToRead: undefined;
   Export: undefined;

@@ -12,12 +12,11 @@ import { loadEventReview } from '../../lib/insights/insightsDb';
 import { WINDOW_HOURS, type WindowHours } from '../../lib/insights/windows';
 
 export function EventReviewScreen({ route }: ScreenProps<'EventReview'>): ReactNode {
-  const eventId = route.params?.eventId;
   return (
     <ChildScreen title={FEATURES.EventReview.title}>
       {(child) =>
-        eventId ? (
-          <Review childId={child.id} eventId={eventId} />
+        route.params ? (
+          <Review childId={child.id} {...route.params} />
         ) : (
           <EventPicker childId={child.id} />
         )
@@ -26,9 +25,11 @@ export function EventReviewScreen({ route }: ScreenProps<'EventReview'>): ReactN
   );
 }
 
-function Review({ childId, eventId }: { childId: string; eventId: string }): ReactNode {
+type ReviewProps = { childId: string; eventId: string; hours?: WindowHours };
+
+function Review({ childId, eventId, hours: firstHours = 24 }: ReviewProps): ReactNode {
   const navigator = useNavigator();
-  const [hours, setHours] = useState<WindowHours>(24);
+  const [hours, setHours] = useState(firstHours);
   const query = useLogQuery(childId, ['review', eventId, hours], ({ database }) =>
     loadEventReview(database, childId, eventId, hours),
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import type { MealDraft } from '../../lib/entries/drafts/mealDraft';
-import { addIngredients, splitTyping, suggestIngredients } from '../../lib/entries/ingredients';
+import { addIngredients, isReadyForChips, suggestIngredients } from '../../lib/entries/ingredients';
 import { MAX_TEXT_LENGTH } from '../../lib/text/fields';
 import { AppText } from '../AppText';
 import { Chip, ChipRow } from '../Chips';
@@ -16,16 +16,15 @@ export function IngredientsField({ known }: { known: string[] }): ReactNode {
   });
   const suggestions = suggestIngredients(known, listed.value, typed.value);
 
-  function add(names: string, stillTyping: string = ''): void {
+  function add(names: string): void {
     if (names.length > MAX_TEXT_LENGTH) return void form.trigger('typedIngredient');
     listed.onChange(addIngredients(listed.value, names));
-    typed.onChange(stillTyping);
+    typed.onChange('');
   }
 
   function type(text: string): void {
     typed.onChange(text);
-    const { complete, rest } = splitTyping(text);
-    if (complete) add(complete, rest);
+    if (isReadyForChips(text)) add(text);
   }
 
   return (

@@ -12,6 +12,7 @@ import {
   sleepSchema,
   type SleepDraft,
 } from '../../lib/entries/drafts/sleepDraft';
+import { draftOfDate } from '../../lib/time/timeDraft';
 import { AppText } from '../AppText';
 import { ChoiceChips } from '../Chips';
 import { TextField } from '../fields/TextField';
@@ -23,8 +24,9 @@ import { WakingsSection } from './WakingsSection';
 export function SleepForm({ start, context, request, entry }: EntryFormProps<'sleep'>): ReactNode {
   // "Woke up" opens the form only when it could not save, so the reason is shown at once.
   const justWoke = request.purpose.kind === 'wokeUp';
+  const defaultValues = sleepDraft(start, useToday());
   const form = useForm({
-    defaultValues: sleepDraft(start, useToday()),
+    defaultValues,
     resolver: zodResolver(sleepSchema(context)),
     mode: justWoke ? 'onChange' : 'onSubmit',
   });
@@ -33,9 +35,18 @@ export function SleepForm({ start, context, request, entry }: EntryFormProps<'sl
     if (justWoke) void check();
   }, [justWoke, check]);
 
+  // Until a time is picked, a nap is preset to the day the form was opened for, and a night spans two.
+  function presetDates(isNap: boolean): void {
+    const { time, wakeTime } = form.getValues();
+    if (request.purpose.kind !== 'add' || time.clock || wakeTime.clock) return;
+    const day = draftOfDate(request.purpose.date);
+    form.setValue('time', isNap ? day : defaultValues.time);
+    form.setValue('wakeTime', isNap ? day : defaultValues.wakeTime);
+  }
+
   return (
     <EntryForm request={request} entry={entry} form={form}>
-      <SleepTimes context={context} />
+      <SleepTimes context={context} onKindChosen={presetDates} />
       <Section icon="chatbubble-ellipses" color={colors.sleep} title="Observation" aside="Optional">
         <TextField name="observation" label="What did you notice?" multiline />
       </Section>
@@ -43,7 +54,9 @@ export function SleepForm({ start, context, request, entry }: EntryFormProps<'sl
   );
 }
 
-function SleepTimes({ context }: { context: DraftContext }): ReactNode {
+type TimesProps = { context: DraftContext; onKindChosen: (isNap: boolean) => void };
+
+function SleepTimes({ context, onKindChosen }: TimesProps): ReactNode {
   const draft = useWatch<SleepDraft>() as SleepDraft;
   const { field: chosenKind } = useController<SleepDraft, 'isNap'>({ name: 'isNap' });
   const isNap = isDraftANap(draft);
@@ -55,7 +68,10 @@ function SleepTimes({ context }: { context: DraftContext }): ReactNode {
           choices={[false, true]}
           labelOf={(nap) => (nap ? 'Nap' : 'Night')}
           value={isNap}
-          onChange={chosenKind.onChange}
+          onChange={(nap) => {
+            chosenKind.onChange(nap);
+            onKindChosen(nap);
+          }}
         />
         <DateAndTimeField name="time" label="Bedtime" affects={['wakeTime', 'wakings']} />
         <DateAndTimeField name="wakeTime" label="Wake time" affects={['wakings']} optional />

@@ -3,29 +3,35 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useLocale, useToday } from '../../hooks/useAppState';
 import { useNavigator } from '../../hooks/useNavigator';
-import { measureKey } from '../../lib/insights/measures';
-import type { Series } from '../../lib/insights/series';
+import { isNightMeasure, measureKey } from '../../lib/insights/measures';
+import type { Day, Series } from '../../lib/insights/series';
 import { measureLabel } from '../../lib/insights/words/measureWords';
 import { daySentence } from '../../lib/insights/words/seriesWords';
-import type { LocalDate } from '../../lib/time/dates';
-import { formatDay } from '../../lib/time/timeWords';
+import { shiftDate, type LocalDate } from '../../lib/time/dates';
+import { formatDate, formatDay } from '../../lib/time/timeWords';
 import { AppText } from '../AppText';
 import { IconButton, LinkButton } from '../Buttons';
 
 type Props = {
+  childId: string;
   allSeries: Series[];
   date: LocalDate | null;
   onDate: (date: LocalDate | null) => void;
 };
 
 /** The touched day in words. At 90 days a day is three points wide, so it has arrows as well. */
-export function DayReadout({ allSeries, date, onDate }: Props): ReactNode {
+export function DayReadout({ childId, allSeries, date, onDate }: Props): ReactNode {
   const navigator = useNavigator();
   const locale = useLocale();
   const today = useToday();
   const [{ days }] = allSeries;
   const index = days.findIndex((day) => day.date === date);
   if (date === null || index === -1) return null;
+
+  const evening = shiftDate(date, -1);
+  const lacksNight = allSeries.some(
+    (series) => isNightMeasure(series.measure) && hasNoEntry(series.days[index]),
+  );
 
   return (
     <View style={styles.readout}>
@@ -59,8 +65,25 @@ export function DayReadout({ allSeries, date, onDate }: Props): ReactNode {
         label="Open this day’s Timeline"
         onPress={() => navigator.navigate('Day', { date })}
       />
+      {lacksNight && (
+        // A night is dated by its morning, so the sleep that fills this gap began the day before.
+        <LinkButton
+          label={`Log the night from ${formatDate(evening, 'short')}`}
+          onPress={() =>
+            navigator.navigate('Entry', {
+              childId,
+              type: 'sleep',
+              purpose: { kind: 'add', date: evening },
+            })
+          }
+        />
+      )}
     </View>
   );
+}
+
+function hasNoEntry({ answeredBy, leftOut }: Day): boolean {
+  return answeredBy + leftOut.blank + leftOut.inProgress === 0;
 }
 
 const styles = StyleSheet.create({

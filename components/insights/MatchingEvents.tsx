@@ -32,7 +32,7 @@ export function MatchingEvents({
 
   function review(event: Entry): void {
     setIsListing(false);
-    navigator.navigate('EventReview', { eventId: event.id });
+    navigator.navigate('EventReview', { eventId: event.id, hours: question.hours });
   }
 
   if (result.events.length === 0) {

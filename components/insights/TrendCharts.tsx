@@ -3,7 +3,6 @@ import { factorChoices, withFactor, withOutcome } from '../../lib/insights/choic
 import type { TrendLog } from '../../lib/insights/insightsDb';
 import { measureKey, MEASURES } from '../../lib/insights/measures';
 import { buildTrend, type Selection } from '../../lib/insights/trend';
-import { measureLabel } from '../../lib/insights/words/measureWords';
 import { TODAY_NOTE } from '../../lib/insights/words/seriesWords';
 import type { LocalDate } from '../../lib/time/dates';
 import { Button } from '../Buttons';
@@ -16,12 +15,14 @@ import { PatternsNote } from './PatternsNote';
 import { SeriesSection } from './SeriesSection';
 
 type Props = TrendLog & {
+  childId: string;
   selection: Selection;
   onSelect: (selection: Selection) => void;
   maxFactors: number;
 };
 
 export function TrendCharts({
+  childId,
   log,
   axis,
   choices,
@@ -76,7 +77,12 @@ export function TrendCharts({
         ))}
         <PatternsNote lead={TODAY_NOTE} />
       </Column>
-      <DayReadout allSeries={allSeries} date={touchedDate} onDate={setTouchedDate} />
+      <DayReadout
+        childId={childId}
+        allSeries={allSeries}
+        date={touchedDate}
+        onDate={setTouchedDate}
+      />
 
       {choosing === 'outcome' && (
         <MeasurePicker

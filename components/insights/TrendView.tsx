@@ -52,6 +52,7 @@ export function TrendView({
           selection && (
             <TrendCharts
               {...trendLog}
+              childId={childId}
               selection={selection}
               onSelect={setChosen}
               maxFactors={maxFactors}

@@ -1,6 +1,6 @@
 import { distinctByName, matchesSearch, nameKey, tidyName } from '../text/names';
 
-// A comma before a digit is a decimal mark, as in "milk 1,5", when a digit comes before it too.
+// A comma between two digits is a decimal mark, as in "milk 1,5".
 const SEPARATOR = /(?<!\d),|,(?!\d)|[;\n，、]/;
 const MAX_SUGGESTIONS = 6;
 
@@ -9,12 +9,9 @@ export function addIngredients(listed: string[], typed: string): string[] {
   return distinctByName([...listed, ...added], (name) => name);
 }
 
-/** Parts what is in the box into the ingredients that are complete and the one still being typed. */
-export function splitTyping(typed: string): { complete: string; rest: string } {
-  const mayBecomeDecimal = /\d,$/.test(typed);
-  if (mayBecomeDecimal) return { complete: '', rest: typed };
-  const parts = typed.split(SEPARATOR);
-  return { complete: parts.slice(0, -1).join(';'), rest: parts[parts.length - 1].trimStart() };
+/** True once a separator is typed or pasted. "milk 1," waits, since a digit may follow. */
+export function isReadyForChips(typed: string): boolean {
+  return SEPARATOR.test(typed) && !/\d,$/.test(typed);
 }
 
 export function suggestIngredients(known: string[], listed: string[], typed: string): string[] {

@@ -16,12 +16,15 @@ import type { Selection } from './trend';
 /** A measure on offer in the pickers, with how many of the axis's days speak of it. */
 export type Choice = { measure: Measure; presentDays: number; recordedDays: number };
 
+/** In order of preference, among those that are recorded on enough days. */
 const OUTCOMES_TO_OPEN_ON: MeasureKind[] = [
   'episodes',
   'nightSleep',
   'bowelMovements',
   'positiveMoments',
 ];
+
+const ENOUGH_DAYS = 5;
 
 /** Every unnamed measure, and each of the child's own names that turns up on the axis. */
 export function listChoices(log: Log, { dates }: Axis): Choice[] {
@@ -51,12 +54,10 @@ export function listChoices(log: Log, { dates }: Axis): Choice[] {
  * outcome differs between them: the app must not hunt for a pattern and lead with it.
  */
 export function openingSelection(choices: Choice[], factorCount: number): Selection {
-  const loggedKinds = choices
-    .filter((choice) => choice.presentDays > 0)
-    .map((choice) => choice.measure.kind);
-  const outcome = measure(
-    OUTCOMES_TO_OPEN_ON.find((kind) => loggedKinds.includes(kind)) ?? 'episodes',
-  );
+  const [fullest] = OUTCOMES_TO_OPEN_ON.flatMap((kind) =>
+    choices.filter((choice) => choice.measure.kind === kind && choice.presentDays > 0),
+  ).sort((first, second) => daysUpToEnough(second) - daysUpToEnough(first));
+  const outcome = fullest?.measure ?? measure('episodes');
   return { factors: fullestFactors(choices, outcome).slice(0, factorCount), outcome };
 }
 
@@ -101,4 +102,8 @@ function fullestFactors(choices: Choice[], outcome: Measure): Measure[] {
 
 function smallerSide({ presentDays, recordedDays }: Choice): number {
   return Math.min(presentDays, recordedDays - presentDays);
+}
+
+function daysUpToEnough({ recordedDays }: Choice): number {
+  return Math.min(recordedDays, ENOUGH_DAYS);
 }

@@ -6,6 +6,7 @@ import { MEASURES } from './measures';
 import { stateOf, type State } from './reading';
 import type { SleepPeriod } from './sleepPeriods';
 import {
+  asSeenByWindows,
   countWindows,
   isInWindow,
   startsBeforeLogging,
@@ -74,8 +75,10 @@ function sleepItems(period: SleepPeriod, window: Window): ReviewItem[] {
 
 function readNightWakings(log: Log, window: Window): State {
   const evidence = MEASURES.nightWakings.gather(log);
+  const shown = asSeenByWindows(log, 'nightWakings', sightingsOf(evidence, null).sources);
+  const recorded = asSeenByWindows(log, 'nightWakings', evidence.recorded);
   return stateOf({
-    present: countWindows(log, 'nightWakings', sightingsOf(evidence, null).sources, [window]),
-    recorded: countWindows(log, 'nightWakings', evidence.recorded, [window]),
+    present: countWindows(shown, [window]),
+    recorded: countWindows(recorded, [window]),
   });
 }

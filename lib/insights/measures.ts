@@ -149,7 +149,7 @@ export function isNightMeasure({ kind }: Measure): boolean {
 
 /** Two measures of one type are related by the way they are logged. Naps and nights are not. */
 export function canCompare(factor: Measure, outcome: Measure): boolean {
-  if (factor.kind === 'naps') return true;
+  if (factor.kind === 'naps' && isNightMeasure(outcome)) return true;
   return MEASURES[factor.kind].type !== MEASURES[outcome.kind].type;
 }
 

@@ -8,6 +8,7 @@ import { measure, MEASURE_KINDS, MEASURES, type Measure, type MeasureKind } from
 import { mean, type Tally } from './reading';
 import { stretchesOf, type Stretches } from './stretches';
 import {
+  asSeenByWindows,
   countInAnyWindow,
   countWindows,
   startsBeforeLogging,
@@ -84,12 +85,12 @@ function groupOf(
     const { gather, canBeNoneLogged } = MEASURES[kind];
     const evidence = gather(log);
     // Every name of a kind is recorded by the same entries, so these are counted once.
-    const recordedWindows = countWindows(log, kind, evidence.recorded, windows);
+    const recordedWindows = countWindows(asSeenByWindows(log, kind, evidence.recorded), windows);
     const recordedStretches = canBeNoneLogged ? stretches.countWith(evidence.recorded) : null;
 
     group.blank += countInAnyWindow(evidence.blank, windows);
     for (const { name, sources } of evidence.shown.values()) {
-      const present = countWindows(log, kind, sources, windows);
+      const present = countWindows(asSeenByWindows(log, kind, sources), windows);
       if (name !== null && present === 0) continue;
       group.rows.push({
         measure: measure(kind, name),

@@ -34,21 +34,14 @@ export function datesBehindWindows({ from, to }: DateRange, hours: WindowHours):
   return { from: shiftDate(from, -hours / 24 - 3), to: shiftDate(to, 2) };
 }
 
-/** How many of the windows hold one of a measure's sources. Both lists are in time order. */
-export function countWindows(
-  log: Log,
-  kind: MeasureKind,
-  sources: Source[],
-  windows: Window[],
-): number {
-  const seen =
-    kind === 'nightWakings' ? inTimeOrder([...sources, ...wakingsOnTheirOwn(log)]) : sources;
+/** How many of the windows hold at least one source. Both lists are in time order. */
+export function countWindows(sources: Source[], windows: Window[]): number {
   let count = 0;
   let first = 0;
   for (const window of windows) {
-    while (first < seen.length && seen[first].instant < window.start) first++;
-    if (first === seen.length) break;
-    const earliest = seen[first].id === window.eventId ? seen[first + 1] : seen[first];
+    while (first < sources.length && sources[first].instant < window.start) first++;
+    if (first === sources.length) break;
+    const earliest = sources[first].id === window.eventId ? sources[first + 1] : sources[first];
     if (earliest && earliest.instant <= window.end) count++;
   }
   return count;
@@ -65,11 +58,16 @@ export function countInAnyWindow(sources: Source[], windows: Window[]): number {
   return count;
 }
 
-/** A night counts when it ends, but a 03:00 episode must see the waking that began at 02:50. */
-function wakingsOnTheirOwn(log: Log): Source[] {
-  return log.nights
+/**
+ * A measure's sources as a window sees them. Only Night wakings differs: a night counts when it
+ * ends, but a 03:00 episode must also see the waking that began at 02:50.
+ */
+export function asSeenByWindows(log: Log, kind: MeasureKind, sources: Source[]): Source[] {
+  if (kind !== 'nightWakings') return sources;
+  const wakings = log.nights
     .filter((night) => night.minutes !== null)
     .flatMap((night) =>
       wakingStarts(night).map((instant) => ({ id: 'waking', date: night.date, instant })),
     );
+  return inTimeOrder([...sources, ...wakings]);
 }

@@ -2,12 +2,13 @@ import type { Entry, EntryType } from '../entries/entry';
 import { entryTitle, formatDose, sleepTotal } from '../entries/entryWords';
 import type { Sleep } from '../entries/sleep';
 import { groupBy } from '../insights/groupBy';
+import { stateOf } from '../insights/reading';
 import type { Locale } from '../text/locale';
 import { capitalized, dotted } from '../text/phrases';
 import { formatDate, formatDuration, formatTime } from '../time/timeWords';
-import { supplementRow } from './firstPage';
 import { markup, type Markup } from './markup';
-import { supplementUses, type Report } from './report';
+import type { Report } from './report';
+import { allSupplements } from './supplementTables';
 
 /** A column with no width, in percent, shares what is left. A null cell is printed blank. */
 type Column<Row> = {
@@ -78,11 +79,11 @@ function tablesOf(report: Report, type: EntryType): Markup[] {
   switch (type) {
     case 'behavior':
       return [
-        table('Challenging episodes', log.episodes, BEHAVIOR_COLUMNS, locale),
+        episodesTable(report),
         table('Positive moments', log.positiveMoments, BEHAVIOR_COLUMNS, locale),
       ];
     case 'sleep':
-      return [table('Sleep', log.sleeps, SLEEP_COLUMNS, locale)];
+      return [table('Sleep, by the date and time it began', log.sleeps, SLEEP_COLUMNS, locale)];
     case 'bowel':
       return [table('Bowel movements', log.bowelMovements, BOWEL_COLUMNS, locale)];
     case 'supplement':
@@ -103,7 +104,8 @@ function table<Row extends Entry>(
   ownColumns: Column<Row>[],
   locale: Locale,
 ): Markup {
-  if (entries.length === 0) return markup`<h2>${title}</h2><p>None logged on these dates.</p>`;
+  if (entries.length === 0)
+    return markup`<h2>${title}</h2><p>Not recorded on any of these days.</p>`;
 
   const columns: Column<Row>[] = [
     { title: 'Time', width: 10, cell: (entry) => formatTime(entry.occurredAt, locale) },
@@ -125,11 +127,11 @@ function table<Row extends Entry>(
     <table><thead><tr><th style="width: 11%">Date</th>${headings}</tr></thead><tbody>${rows}</tbody></table>`;
 }
 
-function allSupplements(report: Report): Markup {
-  const rows = supplementUses(report).map(supplementRow);
-  return rows.length === 0
-    ? markup``
-    : markup`<h2>All supplements</h2><table class="figures">${rows}</table>`;
+function episodesTable({ log, locale }: Report): Markup {
+  const title = 'Challenging episodes';
+  const state = stateOf({ present: log.episodes.length, recorded: log.behaviors.length });
+  if (state !== 'noneLogged') return table(title, log.episodes, BEHAVIOR_COLUMNS, locale);
+  return markup`<h2>${title}</h2><p>None logged. The behavior entries are all positive moments.</p>`;
 }
 
 function wakings({ sleptThrough, nightWakes }: Sleep, locale: Locale): string {

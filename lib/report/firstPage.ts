@@ -9,8 +9,9 @@ import { coverageWords, seriesSummary, TODAY_NOTE } from '../insights/words/seri
 import { counted, dotted } from '../text/phrases';
 import { formatAge, formatDate } from '../time/timeWords';
 import { markup, type Markup } from './markup';
-import { supplementUses, type Report, type SupplementUse } from './report';
+import type { Report } from './report';
 import { reportChart } from './reportChart';
+import { mostLoggedSupplements } from './supplementTables';
 
 const SUMMED_UP: MeasureKind[] = [
   'episodes',
@@ -24,7 +25,6 @@ const SUMMED_UP: MeasureKind[] = [
   'activities',
 ];
 const BRISTOL_BANDS: MeasureKind[] = ['bristol1to2', 'bristol3to5', 'bristol6to7'];
-const SUPPLEMENTS_ON_FIRST_PAGE = 4;
 const NOT_INCLUDED = 'Not included';
 
 /** Page 1 stands alone. */
@@ -38,21 +38,13 @@ export function firstPage(report: Report): Markup {
     <h2>Counts and averages</h2>
     <table class="figures">${SUMMED_UP.map((kind) => figureRow(measureLabel(measure(kind)), figures(report, kind)))}</table>
     <h2>Most-logged supplements</h2>
-    ${topSupplements(report)}
+    ${report.sections.includes('supplement') ? mostLoggedSupplements(report) : NOT_INCLUDED}
     <div class="notes">
       <p><b>Blank means not recorded.</b> A gap says nothing about what happened that day.
         A night is dated by its morning. ${report.range.to === report.axis.today && TODAY_NOTE}</p>
       <p>${PATTERNS_NOTE} This is a caregiver’s log, not a medical assessment.</p>
     </div>
   </section>`;
-}
-
-export function supplementRow({ name, entries, days, doses }: SupplementUse): Markup {
-  const asLogged = doses.map(({ dose, times }) => `${dose} (${times}×)`).join('; ');
-  return figureRow(
-    name,
-    `${counted(entries, 'entry', 'entries')} on ${counted(days, 'day')}. Doses, latest first: ${asLogged}`,
-  );
 }
 
 function heading({ child, range, axis }: Report): Markup {
@@ -95,14 +87,4 @@ function bristolCounts({ log, axis }: Report): string {
 
 function totalOf({ days }: Series): number {
   return sum(recordedValues(days.map((day) => day.reading)));
-}
-
-function topSupplements(report: Report): Markup {
-  if (!report.sections.includes('supplement')) return markup`<p>${NOT_INCLUDED}</p>`;
-  const uses = supplementUses(report);
-  if (uses.length === 0) return markup`<p>Not recorded on any of these days.</p>`;
-
-  const more = uses.length - SUPPLEMENTS_ON_FIRST_PAGE;
-  return markup`<table class="figures one-line">${uses.slice(0, SUPPLEMENTS_ON_FIRST_PAGE).map(supplementRow)}</table>
-    ${more > 0 && markup`<p class="quiet">${more} more under “All supplements”.</p>`}`;
 }

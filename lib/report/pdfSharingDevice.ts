@@ -16,7 +16,9 @@ const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, lef
 
 export const devicePdfSharing: PdfSharing = {
   share: async ({ html, fileName, paper }) => {
-    const printed = new File((await printToFileAsync({ html, ...paper, margins })).uri);
+    // Without `textZoom`, Android prints at the phone's font size and page 1 can spill over.
+    const { uri } = await printToFileAsync({ html, ...paper, margins, textZoom: 100 });
+    const printed = new File(uri);
     // A folder of its own, so that a delayed deletion never takes a newer PDF of the same name.
     const folder = new Directory(Paths.cache, PRINT_FOLDER, `${printed.name}-shared`);
     let isBeingRead = false;

@@ -22,7 +22,7 @@ export function reportStyle({ width, height }: Paper): Markup {
     .coverage { display: grid; grid-template-columns: repeat(3, 1fr); gap: 3pt 12pt; }
     .coverage b { display: block; }
     .figures th { width: 21%; }
-    .one-line th, .one-line td { white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
+    .first-page .name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
     .notes { margin-top: 10pt; padding: 4pt 8pt; border: 0.75pt solid #111; break-inside: avoid; }
     .quiet { color: #555; }
   </style>`;

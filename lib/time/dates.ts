@@ -1,11 +1,4 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  eachDayOfInterval,
-  formatISO,
-  getDay,
-  parseISO,
-} from 'date-fns';
+import { addDays, eachDayOfInterval, formatISO, getDay, parseISO } from 'date-fns';
 
 /** A calendar date with no zone, as YYYY-MM-DD. These sort and compare as text. */
 export type LocalDate = string;
@@ -28,10 +21,6 @@ export function lastDays(count: number, today: LocalDate): DateRange {
 
 export function datesIn({ from, to }: DateRange): LocalDate[] {
   return eachDayOfInterval({ start: parseISO(from), end: parseISO(to) }).map(dateAt);
-}
-
-export function countDays({ from, to }: DateRange): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }
 
 export function isInRange(date: LocalDate, { from, to }: DateRange): boolean {

@@ -2,7 +2,19 @@ import { ENTRY_TYPES } from '../../lib/entries/entry';
 import { loadReport } from '../../lib/report/reportDb';
 import { reportDocument } from '../../lib/report/reportDocument';
 import { reportFileName, reportRequestSchema } from '../../lib/report/reportRequest';
-import { episode, LOCALE, meal, MINA, night, SAT, SUN, supplement, THEO, TUE } from '../builders';
+import {
+  episode,
+  LOCALE,
+  meal,
+  MINA,
+  night,
+  positiveMoment,
+  SAT,
+  SUN,
+  supplement,
+  THEO,
+  TUE,
+} from '../builders';
 import { fakePhone } from '../fakePhone';
 
 const request = { from: TUE, to: SAT, sections: ENTRY_TYPES };
@@ -88,6 +100,17 @@ test('an episode is a row of its time, intensity, context, what was tried, outco
   ]);
 
   expect(tables).toContain('Wed 6 May 16:05 4 Shop Headphones Settled Tired');
+});
+
+test.each([
+  ['Not recorded', []],
+  ['None logged', [positiveMoment({ at: 'Wed 09:00' })]],
+])('an empty table of episodes can read "%s"', async (words, entries) => {
+  expect((await print(entries)).tables).toContain(`Challenging episodes ${words}`);
+});
+
+test('a night whose morning is after the range is not listed', async () => {
+  expect((await print([night('Sat 21:00', 'Sun 07:00')])).tables).not.toContain('21:00');
 });
 
 test('times follow a 12-hour phone', async () => {

@@ -28,26 +28,42 @@ export function comparisonWords(
   comparison: Comparison,
   locale: Locale,
 ): ComparisonWords {
-  const { pairing, pairs, bothRecorded, factorNotRecorded, splitAt, upper, lower } = comparison;
-  const [upperTitle, lowerTitle] = sideTitles(factor, splitAt, locale);
-  const unrecorded = `${counted(factorNotRecorded, 'day')} with ${MEASURE_WORDS[factor.kind].basis} not recorded, and `;
-  const isSameDay = pairing === 'sameDay';
+  const { pairing, pairs, bothRecorded, factorNotRecorded } = comparison;
+  const unrecorded = `${counted(factorNotRecorded, 'day')} with ${MEASURE_WORDS[factor.kind].basis} not recorded; `;
+  const leftOut = `Left out: ${factorNotRecorded > 0 ? unrecorded : ''}today`;
+  const result = resultWords(factor, outcome, comparison, locale);
 
+  if (pairing === 'sameDay') {
+    const basis = `Both were recorded on ${bothRecorded} of ${pairs} days.`;
+    return { title: 'On the same day', basis, result, leftOut: `${leftOut}.` };
+  }
   return {
-    title: isSameDay ? 'On the same day' : 'On the following night',
-    basis: isSameDay
-      ? `Both were recorded on ${bothRecorded} of ${pairs} days.`
-      : `Each day is paired with the night after it. Both were recorded in ${bothRecorded} of ${pairs} pairs.`,
-    result:
-      upper.days > 0 && lower.days > 0
-        ? {
-            sides: [
-              sideWords(upperTitle, upper, outcome, locale),
-              sideWords(lowerTitle, lower, outcome, locale),
-            ],
-          }
-        : { nothingToCompare: `Nothing to compare yet. ${whyOneSided(factor, comparison)}` },
-    leftOut: `Left out: ${factorNotRecorded > 0 ? unrecorded : ''}today.`,
+    title: 'On the following night',
+    basis: `Each day is paired with the night after it. Both were recorded in ${bothRecorded} of ${pairs} pairs.`,
+    result,
+    leftOut: `${leftOut}; and yesterday, whose night is dated today.`,
+  };
+}
+
+function resultWords(
+  factor: Measure,
+  outcome: Measure,
+  comparison: Comparison,
+  locale: Locale,
+): ComparisonWords['result'] {
+  const { splitAt, upper, lower } = comparison;
+  if (upper.days === 0 || lower.days === 0) {
+    const why = `${measureLabel(factor)}: ${whyOneSided(comparison)} that can be paired.`;
+    return {
+      nothingToCompare: `Nothing to compare yet. ${why} Log ${MEASURE_WORDS[factor.kind].toLog} on more days.`,
+    };
+  }
+  const [upperTitle, lowerTitle] = sideTitles(factor, splitAt, locale);
+  return {
+    sides: [
+      sideWords(upperTitle, upper, outcome, locale),
+      sideWords(lowerTitle, lower, outcome, locale),
+    ],
   };
 }
 
@@ -74,13 +90,8 @@ function sideWords(title: string, side: Side, outcome: Measure, locale: Locale):
   };
 }
 
-function whyOneSided(factor: Measure, { upper, lower, splitAt }: Comparison): string {
-  const label = measureLabel(factor);
-  const keepLogging = `Log ${MEASURE_WORDS[factor.kind].toLog} on more days.`;
-  if (upper.days + lower.days === 0)
-    return `${label}: not recorded on any day that can be paired. ${keepLogging}`;
-  if (splitAt !== null) return `${label}: the same amount on every recorded day. ${keepLogging}`;
-  if (lower.days === 0)
-    return `${label}: logged on every recorded day, so there is no other kind of day. ${keepLogging}`;
-  return `${label}: none logged on any recorded day. ${keepLogging}`;
+function whyOneSided({ upper, lower, splitAt }: Comparison): string {
+  if (upper.days + lower.days === 0) return 'not recorded on any day';
+  if (splitAt !== null) return 'the same amount on every recorded day';
+  return lower.days === 0 ? 'logged on every recorded day' : 'none logged on any recorded day';
 }

@@ -67,9 +67,9 @@ export const MEASURE_WORDS: Record<MeasureKind, Words> = {
   activities: { label: 'Activities', ...ACTIVITY },
   namedActivity: { label: 'Activity', ...ACTIVITY },
   bowelMovements: { label: 'Bowel movements', ...BOWEL },
-  bristol1to2: { label: 'Bristol 1–2', ...BOWEL },
-  bristol3to5: { label: 'Bristol 3–5', ...BOWEL },
-  bristol6to7: { label: 'Bristol 6–7', ...BOWEL },
+  bristol1to2: { label: 'Bristol 1–2', ...BOWEL, noun: 'type 1–2 movement' },
+  bristol3to5: { label: 'Bristol 3–5', ...BOWEL, noun: 'type 3–5 movement' },
+  bristol6to7: { label: 'Bristol 6–7', ...BOWEL, noun: 'type 6–7 movement' },
 };
 
 export function measureLabel({ kind, name }: Measure): string {
@@ -104,7 +104,7 @@ export function meanWords(
     case 'count':
       return {
         figure: formatAverage(mean, locale),
-        unit: `${MEASURE_WORDS[kind].noun}s logged ${per}`,
+        unit: `${MEASURE_WORDS[kind].noun}s ${kind === 'ingredient' ? 'listing it' : 'logged'} ${per}`,
       };
     case 'minutes':
       return {

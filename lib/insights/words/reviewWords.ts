@@ -10,8 +10,9 @@ import { measureLabel } from './measureWords';
 
 export const NIGHT_WAKINGS_WORDS: Record<State, string> = {
   present: 'Night wakings: logged.',
-  noneLogged: 'Night wakings: none logged, marked “Slept through”.',
-  notRecorded: 'Night wakings: not recorded.',
+  noneLogged:
+    'Night wakings: none logged in the nights counted. At least one is marked “Slept through”.',
+  notRecorded: 'Night wakings: not recorded in any night counted.',
 };
 
 export function laneWords({ items }: Lane): string {
@@ -26,9 +27,11 @@ export function laneWords({ items }: Lane): string {
 
 export function timeBeforeWords({ entry, end, notCounted }: ReviewItem, window: Window): string {
   const began = before(entry.instant, window);
-  if (notCounted === 'inProgress') return `Began ${began}. Not counted: in progress`;
-  if (notCounted === 'endedAfter') return `Began ${began}. Not counted: ended after`;
-  return entry.type === 'sleep' ? `Ended ${before(end, window)}` : began;
+  if (entry.type !== 'sleep') return began;
+  if (!notCounted) return `Ended ${before(end, window)}`;
+
+  const reason = notCounted === 'inProgress' ? 'is in progress' : 'ended after';
+  return `Began ${began}. Not counted: the ${entry.payload.isNap ? 'nap' : 'night'} ${reason}`;
 }
 
 function before(instant: number, window: Window): string {
@@ -50,12 +53,16 @@ export function rowTitle({ measure }: RepeatedRow): string {
 }
 
 export function windowsSentence({ present, recorded, total }: Tally): string {
-  if (recorded === 0)
-    return total === 1
-      ? 'Not recorded in the 1 window'
-      : `Not recorded in any of the ${total} windows`;
+  if (recorded === 0 && total === 1) return 'Not recorded in the 1 window';
+  if (recorded === 0) return `Not recorded in any of the ${total} windows`;
   return `present in ${present} of ${counted(total, 'window')}, recorded in ${recorded} of ${total}`;
 }
+
+const STRETCH_NAMES: Record<WindowHours, string> = {
+  24: 'days',
+  48: 'two-day stretches',
+  72: 'three-day stretches',
+};
 
 /** The line under a row's count: how often it turns up anyway, or the average night. */
 export function rowFootnote(
@@ -67,8 +74,8 @@ export function rowFootnote(
   }
   if (wholeRange === null) return null;
   const { present, recorded, total } = wholeRange;
-  const stretches = hours === 24 ? 'days' : `${hours / 24}-day stretches`;
-  return `Whole range: present in ${present} of ${total} ${stretches}, recorded in ${recorded} of ${total}`;
+  if (recorded === 0) return 'Whole range: not recorded';
+  return `Whole range: present in ${present} of ${total} ${STRETCH_NAMES[hours]}, recorded in ${recorded} of ${total}`;
 }
 
 export function repeatedNotes(result: RepeatedEvents, hours: WindowHours): string[] {

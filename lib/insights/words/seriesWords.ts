@@ -42,12 +42,13 @@ function averageSentence({ measure, average, recordedDays }: Series, locale: Loc
   if (!average) return 'Recorded only today, so there is no average yet.';
 
   const { figure, unit } = meanWords(measure, average.mean, locale);
+  const lead = recordedDays > average.recordedDays ? 'Average before today' : 'Average';
   if (!MEASURES[measure.kind].canBeNoneLogged) {
-    return `Average: ${figure} ${unit}, on the ${counted(average.recordedDays, 'day')} it was recorded.`;
+    return `${lead}: ${figure} ${unit}, on the ${counted(average.recordedDays, 'day')} it was recorded.`;
   }
   const zeros =
     average.noneLoggedDays > 0 ? ` (${average.noneLoggedDays} ${noneLoggedDayWords(measure)})` : '';
-  return `Average: ${figure} ${unit}, over ${counted(average.recordedDays, 'recorded day')}${zeros}.`;
+  return `${lead}: ${figure} ${unit}, over ${counted(average.recordedDays, 'recorded day')}${zeros}.`;
 }
 
 function noneLoggedDayWords({ kind, name }: Measure): string {
@@ -71,6 +72,7 @@ function readingSentence(
   switch (reading.state) {
     case 'present': {
       const amount = formatAmount(measure, reading.value, locale);
+      if (measure.kind === 'intensity') return `${amount} out of 5.`;
       return measure.kind === 'ingredient' ? `Listed in ${amount}.` : `${amount} logged.`;
     }
     case 'noneLogged':
@@ -91,6 +93,6 @@ function noneLoggedSentence({ kind }: Measure, answeredBy: number): string {
     case 'episodes':
       return `None logged, beside ${counted(answeredBy, 'positive moment')}.`;
     default:
-      return `None logged, beside ${counted(answeredBy, 'other entry', 'other entries')} of its type.`;
+      return `Not listed in ${counted(answeredBy, 'entry', 'entries')} for ${MEASURE_WORDS[kind].basis}.`;
   }
 }

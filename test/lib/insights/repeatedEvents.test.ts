@@ -109,8 +109,8 @@ describe('the rows', () => {
 
   test.each([
     [24, 'Whole range: present in 1 of 29 days, recorded in 2 of 29'],
-    [48, 'Whole range: present in 2 of 28 2-day stretches, recorded in 3 of 28'],
-    [72, 'Whole range: present in 3 of 27 3-day stretches, recorded in 4 of 27'],
+    [48, 'Whole range: present in 2 of 28 two-day stretches, recorded in 3 of 28'],
+    [72, 'Whole range: present in 3 of 27 three-day stretches, recorded in 4 of 27'],
   ])('for %i hours give the whole range before today', (hours, sentence) => {
     const meals = [
       meal({ at: 'Mon 08:00', ingredients: ['milk'] }),

@@ -38,6 +38,12 @@ describe('a series', () => {
     );
   });
 
+  test('of a Bristol band never reads as no bowel movements', () => {
+    const series = seriesOf(measure('bristol1to2'), [bowel({ bristol: 4 })]);
+
+    expect(seriesSummary(series, LOCALE)).toContain('0.0 type 1–2 movements logged a day');
+  });
+
   test('explains a gap that a blank field left', () => {
     expect(daySentence(MILK, dayOf(MILK, [meal()]), LOCALE)).toBe(
       'Not recorded. 1 meal had no ingredients listed.',
@@ -154,6 +160,16 @@ describe('the choices', () => {
       factors: [measure('activities')],
       outcome: NIGHT_SLEEP,
     });
+  });
+
+  test('do not open on one episode when there are more nights to show', () => {
+    const choices = choicesOf([
+      episode(),
+      night('Mon 21:00', 'Tue 07:00'),
+      night('Tue 21:00', 'Wed 07:00'),
+    ]);
+
+    expect(openingSelection(choices, 1).outcome).toEqual(NIGHT_SLEEP);
   });
 
   test('replace a factor that is of the same type as a new outcome', () => {
