@@ -7,7 +7,7 @@ import { TextField } from '../components/fields/TextField';
 import { DateField } from '../components/fields/TimeFields';
 import { Section } from '../components/Section';
 import { childColors, colors } from '../constants/theme';
-import { useToday } from '../hooks/useAppState';
+import { useAppState, useToday } from '../hooks/useAppState';
 import { useChildActions } from '../hooks/useChildActions';
 import type { ScreenProps } from '../hooks/useNavigator';
 import { CHILD_COLORS, childSchema, type ChildProfile } from '../lib/children/child';
@@ -18,6 +18,7 @@ const BLANK_PROFILE: ChildProfile = { name: '', birthDate: null, color: null };
 export function ChildFormScreen({ route, navigation }: ScreenProps<'Child'>): ReactNode {
   const child = route.params?.child;
   const { save, remove } = useChildActions();
+  const isOverAnotherForm = useAppState((state) => state.openForms > 1);
   const form = useForm({
     defaultValues: child ?? BLANK_PROFILE,
     resolver: zodResolver(childSchema(useToday())),
@@ -35,7 +36,7 @@ export function ChildFormScreen({ route, navigation }: ScreenProps<'Child'>): Re
       form={form}
       onSave={(profile) => save(profile, child?.id)}
       deletion={deletion}
-      onDone={() => navigation.popTo('Tabs', { screen: 'Today' })}
+      onDone={isOverAnotherForm ? undefined : () => navigation.popTo('Tabs', { screen: 'Today' })}
     >
       <Section icon="person" color={colors.primary} title="Who">
         <TextField

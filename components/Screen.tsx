@@ -36,7 +36,11 @@ export function Screen({ title, aside, children }: Props): ReactNode {
 
 /** A scrolling column of sections. */
 export function Column({ children }: { children: ReactNode }): ReactNode {
-  return <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** Content that sits between sections, on the screen's own ground. */

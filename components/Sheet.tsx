@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,6 +18,8 @@ type Props = {
 /** The app's one dialog. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, tall = false, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  // A tapped reminder can open a form over this screen, and the sheet must not cover that.
+  if (!useIsFocused()) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

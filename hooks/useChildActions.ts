@@ -41,6 +41,7 @@ export function useChildActions(): ChildActions {
 
   async function remove(ids: string[]): Promise<void> {
     await changeChildren((transaction) => deleteChildRows(transaction, ids));
+    // A failure here is reported, since photos may remain. Trying again, or the next launch, ends it.
     await eraseLeftovers(services);
   }
 

@@ -1,7 +1,8 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { formForItem } from '../lib/entries/formRequest';
+import { formForItem, type FormRequest } from '../lib/entries/formRequest';
 import { openItems } from '../lib/routines/openItems';
+import type { PlanItem } from '../lib/routines/planItem';
 import type { ReminderTarget } from '../lib/routines/reminders';
 import { bestEffort } from '../lib/storage/bestEffort';
 import { dateAt } from '../lib/time/dates';
@@ -18,7 +19,7 @@ export function useReminderTaps(
 
   const open = useEffectEvent(async ({ childId, planId, date }: ReminderTarget) => {
     const item = (await openItems(services, childId, date)).find((each) => each.planId === planId);
-    if (!item) return;
+    if (!item || isShowingFormOf(item, navigation)) return;
     changeSettings({ activeChildId: childId });
     // The reminder for 00:15 can come before midnight, while its item cannot be confirmed yet.
     const isFuture = date > dateAt(services.now());
@@ -31,4 +32,11 @@ export function useReminderTaps(
   useEffect(() => {
     if (isReady) return services.reminders.onTap((target) => void bestEffort(open(target)));
   }, [services, isReady]);
+}
+
+function isShowingFormOf(item: PlanItem, navigation: NavigationContainerRef<Routes>): boolean {
+  const route = navigation.getCurrentRoute();
+  if (route?.name !== 'Entry') return false;
+  const { purpose } = route.params as FormRequest;
+  return purpose.kind === 'confirm' && purpose.item.id === item.id;
 }

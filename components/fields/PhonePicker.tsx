@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+import { format, getYear, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
@@ -17,7 +17,7 @@ export function PhonePicker({ mode, label, text, value, onChange }: PickerProps)
 
   function open(): void {
     Keyboard.dismiss();
-    const start = value === null ? new Date(now()) : asDate(mode, value);
+    const start = value === null ? new Date(now()) : asDate(mode, value, now());
     if (Platform.OS !== 'android') return setOnSheet(start);
     DateTimePickerAndroid.open({
       mode,
@@ -61,10 +61,8 @@ export function PhonePicker({ mode, label, text, value, onChange }: PickerProps)
 }
 
 /** The part that is not being picked is fixed well away from any change of the clocks. */
-function asDate(mode: PickerProps['mode'], value: string): Date {
-  return parseISO(
-    mode === 'date' ? `${value}T12:00` : `${new Date().getFullYear()}-01-15T${value}`,
-  );
+function asDate(mode: PickerProps['mode'], value: string, now: number): Date {
+  return parseISO(mode === 'date' ? `${value}T12:00` : `${getYear(now)}-01-15T${value}`);
 }
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

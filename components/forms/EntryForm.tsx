@@ -8,7 +8,9 @@ import type { Entry, EntryType } from '../../lib/entries/entry';
 import { TYPE_NAMES } from '../../lib/entries/entryWords';
 import type { FormRequest } from '../../lib/entries/formRequest';
 import { SleepOverlapError } from '../../lib/entries/saveEntry';
+import { Refusal } from '../../lib/storage/refusal';
 import { Button } from '../Buttons';
+import { Failure } from '../Failure';
 import { FormScreen } from '../fields/FormScreen';
 import { TextField } from '../fields/TextField';
 import { DateAndTimeField } from '../fields/TimeFields';
@@ -54,9 +56,7 @@ export function EntryForm<Draft extends FieldValues, Checked extends CheckedEntr
       childId={childId}
       form={form}
       onSave={(checked) => save({ ...checked, childId, id: entry?.id, planItemId: item?.id })}
-      explainFailure={(error) =>
-        error instanceof SleepOverlapError && <SleepOverlap other={error.other} />
-      }
+      explainFailure={explainRefusal}
       deletion={
         entry && {
           label: 'Delete entry',
@@ -86,4 +86,9 @@ export function EntryForm<Draft extends FieldValues, Checked extends CheckedEntr
       )}
     </FormScreen>
   );
+}
+
+function explainRefusal(error: Error): ReactNode {
+  if (error instanceof SleepOverlapError) return <SleepOverlap other={error.other} />;
+  return error instanceof Refusal && <Failure message={error.message} />;
 }

@@ -2,6 +2,7 @@ import type { Photos } from '../photos/photos';
 import { confirmItem } from '../routines/planItemsDb';
 import { bestEffort } from '../storage/bestEffort';
 import type { Sql, Storage } from '../storage/database';
+import { Refusal } from '../storage/refusal';
 import { dateAt, shiftDate } from '../time/dates';
 import type { CheckedEntry } from './drafts/draft';
 import { deleteEntryRow, findEntry, listEntriesOfTypes, writeEntry } from './entriesDb';
@@ -29,7 +30,7 @@ export class SleepOverlapError extends Error {
 
 /** A new photo is stored before the row and an old one removed after it, so no row lacks its file. */
 export async function saveEntry(storage: EntryStorage, toSave: EntryToSave): Promise<void> {
-  const { childId, content, newPhotoUri, planItemId } = toSave;
+  const { childId, content, newPhotoUri } = toSave;
   let entry = createEntry(toSave.id ?? storage.newId(), childId, content);
   let newPhotoFile: string | null = null;
 
@@ -39,7 +40,7 @@ export async function saveEntry(storage: EntryStorage, toSave: EntryToSave): Pro
       await storage.photos.keep(newPhotoUri, childId, newPhotoFile);
       entry = { ...entry, payload: { ...entry.payload, photoFile: newPhotoFile } };
     }
-    const previous = await replaceRow(storage, entry, planItemId);
+    const previous = await replaceRow(storage, entry, toSave);
     if (previous && photoFileOf(previous) !== photoFileOf(entry)) {
       await removePhoto(storage, childId, photoFileOf(previous));
     }
@@ -58,11 +59,12 @@ export async function deleteEntry(storage: EntryStorage, entry: Entry): Promise<
 function replaceRow(
   { database, now }: Storage,
   entry: Entry,
-  planItemId?: string,
+  { id: editedId, planItemId }: EntryToSave,
 ): Promise<Entry | null> {
   return database.transaction(async (transaction) => {
     if (entry.type === 'sleep') await refuseOverlap(transaction, entry);
     const previous = await findEntry(transaction, entry.childId, entry.id);
+    if (editedId && !previous) throw new Refusal('This entry has been deleted.');
     await writeEntry(transaction, entry, now());
     if (planItemId) await confirmItem(transaction, planItemId, entry.id, dateAt(now()));
     return previous;

@@ -32,5 +32,8 @@ async function shrinkToJpeg(uri: string): Promise<string> {
   const upright = await editor.renderAsync();
   const edge = shrunkEdge(upright);
   const image = edge ? await editor.resize(edge).renderAsync() : upright;
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  // A full-size bitmap is too large to leave to the garbage collector on a small phone.
+  for (const held of new Set([editor, upright, image])) held.release();
+  return saved.uri;
 }

@@ -1,18 +1,19 @@
 import type { Child } from '../children/child';
 import { dateAt, datesIn, shiftDate, type DateRange, type LocalDate } from '../time/dates';
-import { DAY, instantAt, MINUTE } from '../time/loggedTime';
+import { DAY, HOUR, instantAt, MINUTE } from '../time/loggedTime';
 import { isDueOn, type Plan } from './plan';
 import type { PlanItem } from './planItem';
 import { MAX_PENDING_NOTIFICATIONS, type Reminder } from './reminders';
 
 const DAYS_SCHEDULED = 7;
+/** Android may hold a reminder this long, so one that has just passed may still be on its way. */
+const LONGEST_DELAY = HOUR;
 
 type Routines = { children: Child[]; plans: Plan[]; answered: Pick<PlanItem, 'planId' | 'date'>[] };
 
 /** Reaches over a week past what is scheduled, to find the first reminder that is left out. */
 export function reminderDates(now: number): DateRange {
-  const today = dateAt(now);
-  return { from: today, to: shiftDate(today, 2 * DAYS_SCHEDULED + 1) };
+  return { from: dateAt(now - LONGEST_DELAY), to: shiftDate(dateAt(now), 2 * DAYS_SCHEDULED + 1) };
 }
 
 /**
@@ -21,7 +22,7 @@ export function reminderDates(now: number): DateRange {
  */
 export function dueReminders(routines: Routines, now: number): Reminder[] {
   const upcoming = unansweredReminders(routines, datesIn(reminderDates(now)))
-    .filter((reminder) => reminder.instant > now)
+    .filter((reminder) => reminder.instant > now - LONGEST_DELAY)
     .sort((first, second) => first.instant - second.instant);
   const scheduled = upcoming
     .filter((reminder) => reminder.instant <= now + DAYS_SCHEDULED * DAY)
@@ -35,27 +36,23 @@ function unansweredReminders(
   { children, plans, answered }: Routines,
   dates: LocalDate[],
 ): Reminder[] {
-  const answeredIds = new Set(answered.map((item) => reminderId(item.planId, item.date)));
-  const reminders: Reminder[] = [];
-  for (const child of children) {
-    for (const plan of plans.filter(
-      ({ childId, reminderOn }) => reminderOn && childId === child.id,
-    )) {
-      const dueDates = dates.filter((date) => isDueOn(plan, date));
-      reminders.push(...dueDates.map((date) => reminderFor(child, plan, date)));
-    }
-  }
-  return reminders.filter((reminder) => !answeredIds.has(reminder.id));
-}
-
-function reminderId(planId: string | null, date: LocalDate): string {
-  return `${planId}_${date}`;
+  return plans.flatMap((plan) => {
+    const child = children.find(({ id }) => id === plan.childId);
+    if (!child || !plan.reminderOn) return [];
+    const answeredDates = answered
+      .filter((item) => item.planId === plan.id)
+      .map((item) => item.date);
+    return dates
+      .filter((date) => isDueOn(plan, date) && !answeredDates.includes(date))
+      .map((date) => reminderFor(child, plan, date));
+  });
 }
 
 function reminderFor(child: Child, plan: Plan, date: LocalDate): Reminder {
+  const instant = instantAt(date, plan.timeOfDay) - plan.reminderLeadMin * MINUTE;
   return {
-    id: reminderId(plan.id, date),
-    instant: instantAt(date, plan.timeOfDay) - plan.reminderLeadMin * MINUTE,
+    id: `${plan.id}_${instant}`,
+    instant,
     title: plan.title,
     body: `Planned for ${child.name}. Tap to log it.`,
     target: { childId: child.id, planId: plan.id, date },

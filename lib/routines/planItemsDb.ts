@@ -1,4 +1,5 @@
 import type { Sql, SqlValue } from '../storage/database';
+import { Refusal } from '../storage/refusal';
 import type { DateRange, LocalDate } from '../time/dates';
 import type { Plan } from './plan';
 import type { PlanItem } from './planItem';
@@ -52,8 +53,9 @@ export async function confirmItem(
   entryId: string,
   today: LocalDate,
 ): Promise<void> {
-  const future = await selectItems(sql, 'WHERE id = ? AND date > ?', [id, today]);
-  if (future.length > 0) throw new Error('A future item cannot be confirmed');
+  const [item] = await selectItems(sql, 'WHERE id = ?', [id]);
+  if (item?.date > today) throw new Refusal('A future item can’t be confirmed.');
+  if (item?.state === 'confirmed') throw new Refusal('This item has been logged already.');
   await sql.run('UPDATE plan_items SET entry_id = ?, skipped = 0 WHERE id = ?', [entryId, id]);
 }
 

@@ -14,7 +14,7 @@ const oneAtATime = createQueue();
 
 /** Makes the phone's pending reminders match the plans. It never asks for permission. */
 export function refreshReminders(services: ReminderServices): Promise<void> {
-  const { database, reminders } = services;
+  const { database, reminders, now } = services;
   return oneAtATime(async () => {
     const allowed = (await reminders.getPermission()) === 'granted';
     const due = allowed ? await readDueReminders(services) : [];
@@ -26,7 +26,9 @@ export function refreshReminders(services: ReminderServices): Promise<void> {
 
     // The ids are stored first, so that being closed midway leaves none that cannot be cancelled.
     await addReminderIds(database, dueIds);
-    for (const reminder of due) await bestEffort(reminders.schedule(reminder));
+    for (const reminder of due) {
+      if (reminder.instant > now()) await bestEffort(reminders.schedule(reminder));
+    }
   });
 }
 

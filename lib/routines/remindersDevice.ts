@@ -22,7 +22,7 @@ export function createDeviceReminders(): Reminders {
     getPermission: async () => {
       // A fresh Android install reads "denied", and differs from a refusal only by `canAskAgain`.
       const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (status === 'granted') return 'granted';
+      if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
       return canAskAgain ? 'notAsked' : 'denied';
     },
     requestPermission: async (): Promise<Permission> => {
@@ -64,6 +64,12 @@ async function createChannel(): Promise<void> {
     name: 'Routine reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
 function onTap(listener: (target: ReminderTarget) => void): () => void {

@@ -3,8 +3,6 @@ export type NativePurchase = {
   /** What `finish` takes: a transaction id on iOS, a purchase token on Android. */
   token: string;
   state: 'purchased' | 'pending' | 'unverified' | 'revoked';
-  /** Finished on iOS, acknowledged on Android. */
-  isFinished: boolean;
   expiresAt?: number | null;
 };
 
@@ -18,6 +16,8 @@ export type NativeStore = {
   getProducts: (ids: string[]) => Promise<{ id: string; price: string }[]>;
   purchase: (id: string) => Promise<NativePurchaseResult>;
   getPurchases: () => Promise<NativePurchase[]>;
+  /** On Android, to finish is to acknowledge. On iOS these include renewals that have since ended. */
+  getUnfinished: () => Promise<NativePurchase[]>;
   finish: (token: string) => Promise<void>;
   /** On iOS this may ask for a password. */
   sync: () => Promise<void>;

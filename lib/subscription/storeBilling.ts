@@ -22,27 +22,26 @@ export function createStoreBilling(store: NativeStore): Billing {
     );
   }
 
-  /** Grants only what is paid and verified, and finishes it. Play refunds what is left unfinished. */
-  async function grant(purchases: NativePurchase[]): Promise<StoreEntitlement | null> {
-    const paid = purchases.filter(
-      ({ state, productId }) => state === 'purchased' && OUR_IDS.includes(productId),
-    );
-    for (const purchase of paid.filter(({ isFinished }) => !isFinished)) {
-      // The next check tries again.
-      await bestEffort(store.finish(purchase.token));
+  /**
+   * Play refunds a purchase that is left unfinished, and StoreKit hands it back in place of a new
+   * one. A failure is passed over, since the next check tries again.
+   */
+  async function finishSettled(): Promise<void> {
+    for (const { state, token } of await store.getUnfinished().catch(() => [])) {
+      if (state === 'purchased' || state === 'revoked') await bestEffort(store.finish(token));
     }
-    const [longest] = paid.sort(
-      (first, second) => (second.expiresAt ?? 0) - (first.expiresAt ?? 0),
-    );
-    return longest
-      ? { active: true, productId: longest.productId, expiresAt: longest.expiresAt ?? null }
-      : null;
+  }
+
+  async function grant(purchases: NativePurchase[]): Promise<StoreEntitlement | null> {
+    await finishSettled();
+    return entitlementFrom(purchases);
   }
 
   return {
     getProducts,
 
     purchase: async (productId) => {
+      await finishSettled();
       const { outcome, purchases } = await store.purchase(productId);
       if (outcome === 'cancelled' || outcome === 'pending') return outcome;
 
@@ -71,4 +70,14 @@ export function createStoreBilling(store: NativeStore): Billing {
       return () => subscription.remove();
     },
   };
+}
+
+/** Only what is paid and verified counts. */
+function entitlementFrom(purchases: NativePurchase[]): StoreEntitlement | null {
+  const [longest] = purchases
+    .filter(({ state, productId }) => state === 'purchased' && OUR_IDS.includes(productId))
+    .sort((first, second) => (second.expiresAt ?? 0) - (first.expiresAt ?? 0));
+  return longest
+    ? { active: true, productId: longest.productId, expiresAt: longest.expiresAt ?? null }
+    : null;
 }

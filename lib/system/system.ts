@@ -4,7 +4,7 @@ export type System = {
   vibrate: () => Promise<void>;
   restart: () => Promise<void>;
   openSettings: () => Promise<void>;
-  /** Android's "Alarms & reminders". iOS has no such page. */
+  /** "Alarms & reminders", a page that only Android 12 and later has. */
   openAlarmSettings: (() => Promise<void>) | null;
   openSubscriptions: () => Promise<void>;
 };

@@ -6,6 +6,8 @@ import type { System } from './system';
 
 const isAndroid = Platform.OS === 'android';
 
+const ANDROID_12 = 31;
+
 const SUBSCRIPTIONS_PAGE = isAndroid
   ? 'https://play.google.com/store/account/subscriptions'
   : 'https://apps.apple.com/account/subscriptions';
@@ -15,8 +17,9 @@ export const deviceSystem: System = {
   vibrate: () => impactAsync(ImpactFeedbackStyle.Light),
   restart: () => reloadAppAsync(),
   openSettings: () => Linking.openSettings(),
-  openAlarmSettings: isAndroid
-    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
-    : null,
+  openAlarmSettings:
+    isAndroid && Number(Platform.Version) >= ANDROID_12
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : null,
   openSubscriptions: () => Linking.openURL(SUBSCRIPTIONS_PAGE),
 };

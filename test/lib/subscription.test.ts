@@ -42,17 +42,18 @@ describe('billing on a native store', () => {
     productId: PRODUCT_IDS.month,
     token: 'token',
     state: 'purchased',
-    isFinished: false,
   };
 
   function storeWith({
     purchases = [],
+    unfinished = purchases,
     outcome = 'completed',
     products = [{ id: PRODUCT_IDS.year, price: '29,99 €' }],
   } = {}) {
     const store = {
       getProducts: async () => products,
       getPurchases: async () => purchases,
+      getUnfinished: async () => unfinished,
       purchase: async () => ({ outcome, purchases: outcome === 'completed' ? purchases : [] }),
       finish: jest.fn(async () => undefined),
       sync: jest.fn(async () => undefined),
@@ -81,6 +82,13 @@ describe('billing on a native store', () => {
 
     await billing.getEntitlement();
 
+    expect(store.finish).toHaveBeenCalledWith('token');
+  });
+
+  test('finishes a renewal that has since ended, without granting it', async () => {
+    const { store, billing } = storeWith({ purchases: [], unfinished: [paid] });
+
+    expect(await billing.getEntitlement()).toEqual(NOT_SUBSCRIBED);
     expect(store.finish).toHaveBeenCalledWith('token');
   });
 

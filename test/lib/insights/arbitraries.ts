@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sleepsOverlap } from '../../../lib/entries/sleep';
 import { measure, MEASURE_KINDS } from '../../../lib/insights/measures';
 import { HOUR, loggedTimeAt } from '../../../lib/time/loggedTime';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadDay } from '../../../lib/day/dayDb';
 import { sleepDate } from '../../../lib/entries/sleep';
 import { chartMarks } from '../../../lib/insights/chartMarks';

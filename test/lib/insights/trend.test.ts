@@ -6,6 +6,7 @@ import { comparisonWords } from '../../../lib/insights/words/comparisonWords';
 import { daySentence, seriesSummary } from '../../../lib/insights/words/seriesWords';
 import {
   activity,
+  bowel,
   episode,
   LOCALE,
   meal,

@@ -55,6 +55,13 @@ describe('an item', () => {
     await expect(confirm(await onWednesday(), THU)).rejects.toThrow('future');
   });
 
+  test('cannot be confirmed twice', async () => {
+    const phone = await onWednesday();
+    await confirm(phone, MON);
+
+    await expect(confirm(phone, MON)).rejects.toThrow('logged already');
+  });
+
   test('that cannot be confirmed takes its entry back with it', async () => {
     const phone = await onWednesday();
     phone.database.failOn(/UPDATE plan_items/);

@@ -53,6 +53,15 @@ test.each([
   expect((await refreshed(records)).reminders.pending).toEqual([]);
 });
 
+test('a reminder that the system is late with is not cancelled', async () => {
+  const phone = await refreshed();
+
+  phone.setClock('Mon 19:10');
+  await refreshReminders(phone);
+
+  expect(phone.reminders.pendingDates()).toContain(MON);
+});
+
 test('a refresh never asks for permission', async () => {
   expect((await refreshed({ permission: 'notAsked' })).reminders.prompts).toBe(0);
 });
