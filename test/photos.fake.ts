@@ -1,6 +1,14 @@
+import type { Photos, PickedPhoto } from '../lib/photos/photos';
+
+type FakePhotos = Photos & {
+  /** What the camera or the library gives next. */
+  nextPick: PickedPhoto | Promise<PickedPhoto>;
+  temporary: Set<string>;
+  kept: Set<string>;
+};
+
 export function createFakePhotos() {
-  const fake = {
-    /** What the camera or the library gives next. */
+  const fake: FakePhotos = {
     nextPick: { kind: 'picked', uri: 'cache/photo.jpg' },
     temporary: new Set(),
     kept: new Set(),

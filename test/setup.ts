@@ -10,3 +10,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 5000 });
+
+// Timers then run only while a test is waiting for something to appear.
+jest.useFakeTimers();
