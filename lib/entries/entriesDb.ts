@@ -3,19 +3,17 @@ import { shiftDate, type DateRange, type LocalDate } from '../time/dates';
 import { instantOf } from '../time/loggedTime';
 import { ENTRY_TYPES, type Entry, type EntryType } from './entry';
 
-type EntryRow = Omit<Entry, 'payload'> & { payload: string };
-
 async function selectEntries<Type extends EntryType>(
   sql: Sql,
   clauses: string,
   values: SqlValue[],
 ): Promise<Entry<Type>[]> {
-  const rows = await sql.all<EntryRow>(
+  const rows = await sql.all<{ payload: string }>(
     `SELECT id, child_id AS childId, type, occurred_at AS occurredAt, date, instant, note, payload
      FROM entries ${clauses}`,
     values,
   );
-  return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) }) as Entry<Type>);
+  return rows.map((row) => Object.assign(row, { payload: JSON.parse(row.payload) }) as Entry<Type>);
 }
 
 /** The entries dated in the range, in no promised order. */

@@ -15,8 +15,8 @@ export function stretchesOf(dates: LocalDate[], length: number): Stretches {
   function countWith(sources: Source[]): number {
     // A run is known by the position of its first date.
     const runs = new Set<number>();
-    for (const source of sources) {
-      const position = positions.get(source.date);
+    for (const date of new Set(sources.map((source) => source.date))) {
+      const position = positions.get(date);
       if (position === undefined) continue;
       const lastRun = Math.min(position, total - 1);
       for (let run = Math.max(0, position - length + 1); run <= lastRun; run++) runs.add(run);

@@ -37,13 +37,15 @@ export function datesBehindWindows({ from, to }: DateRange, hours: WindowHours):
 /** How many of the windows hold at least one source. Both lists are in time order. */
 export function countWindows(sources: Source[], windows: Window[]): number {
   let count = 0;
-  let first = 0;
-  for (const window of windows) {
-    while (first < sources.length && sources[first].instant < window.start) first++;
-    if (first === sources.length) break;
-    const earliest = sources[first].id === window.eventId ? sources[first + 1] : sources[first];
-    if (earliest && earliest.instant <= window.end) count++;
-  }
+  // Every window before this one has been counted or ruled out.
+  let next = 0;
+  sources.forEach(({ id, instant }, index) => {
+    while (next < windows.length && windows[next].end < instant) next++;
+    for (; next < windows.length && windows[next].start <= instant; next++) {
+      // An event is not in its own window, but another entry of the same minute is.
+      if (windows[next].eventId !== id || sources[index + 1]?.instant === instant) count++;
+    }
+  });
   return count;
 }
 
