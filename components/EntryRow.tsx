@@ -35,6 +35,7 @@ export function EntryRow({ entry, listDate, ...row }: Props): ReactNode {
       look={TYPE_LOOKS[entry.type]}
       title={entryTitle(entry)}
       detail={dotted(when, entryDetail(entry, locale))}
+      remark={entry.note ?? undefined}
       trailing={
         photoFile && (
           <Photo

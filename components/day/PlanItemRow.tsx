@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { TYPE_LOOKS } from '../../constants/looks';
@@ -29,6 +29,8 @@ export function PlanItemRow({ item, entry }: { item: PlanItem; entry?: Entry | n
 
 function PendingItem({ item }: { item: PlanItem }): ReactNode {
   const swipeable = useRef<SwipeableMethods>(null);
+  // Lifting a finger at the end of a swipe must not count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const skip = useMutation({
     mutationFn: useRoutineActions().skip,
     onError: () => swipeable.current?.close(),
@@ -39,10 +41,13 @@ function PendingItem({ item }: { item: PlanItem }): ReactNode {
         ref={swipeable}
         renderLeftActions={renderSkip}
         renderRightActions={renderSkip}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableOpen={() => skip.mutate(item)}
       >
         <ItemRow
           item={item}
+          ignoresPress={isSwiping}
           accessibilityActions={[{ name: 'skip', label: 'Skip' }]}
           onAccessibilityAction={() => skip.mutate(item)}
         />
@@ -82,10 +87,17 @@ function AnsweredItem({ item, entry }: { item: PlanItem; entry?: Entry | null })
   );
 }
 
-function ItemRow({ item, ...row }: Partial<RowProps> & { item: PlanItem }): ReactNode {
+type ItemRowProps = Partial<RowProps> & { item: PlanItem; ignoresPress?: boolean };
+
+function ItemRow({ item, ignoresPress = false, ...row }: ItemRowProps): ReactNode {
   const navigator = useNavigator();
   const locale = useLocale();
   const isFuture = item.date > useToday();
+
+  function open(): void {
+    if (!ignoresPress) navigator.navigate('Entry', formForItem(item));
+  }
+
   return (
     <Row
       look={TYPE_LOOKS[item.entryType]}
@@ -96,7 +108,7 @@ function ItemRow({ item, ...row }: Partial<RowProps> & { item: PlanItem }): Reac
           {capitalized(item.state)}
         </AppText>
       }
-      onPress={isFuture ? undefined : () => navigator.navigate('Entry', formForItem(item))}
+      onPress={isFuture ? undefined : open}
       {...row}
     />
   );

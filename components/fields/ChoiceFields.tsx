@@ -49,6 +49,7 @@ export function ManyChoicesField<Value>({
             role="checkbox"
             label={labelOf(choice)}
             checked={chosen.includes(choice)}
+            icon={chosen.includes(choice) ? 'checkmark' : 'add'}
             onPress={() => toggle(choice)}
           />
         ))}

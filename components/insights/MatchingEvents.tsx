@@ -2,10 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigator } from '../../hooks/useNavigator';
 import type { Entry } from '../../lib/entries/entry';
-import { measure } from '../../lib/insights/measures';
 import type { RepeatedEvents, RepeatedQuestion } from '../../lib/insights/repeatedEvents';
 import { repeatedNotes } from '../../lib/insights/words/reviewWords';
-import { whatToLog } from '../../lib/insights/words/seriesWords';
 import { counted } from '../../lib/text/phrases';
 import { AppText } from '../AppText';
 import { LinkButton } from '../Buttons';
@@ -41,7 +39,8 @@ export function MatchingEvents({
         <AppText variant="figure">No matching events recorded</AppText>
         {notes}
         <AppText>
-          {whatToLog(measure(question.filter.kind))} Or try another filter or a longer range.
+          No entry on these days fits this filter. Log one from Today, or try another filter or a
+          longer range.
         </AppText>
       </>
     );

@@ -11,8 +11,8 @@ import type { Report } from './report';
 const CHARTED: MeasureKind[] = ['episodes', 'nightSleep', 'bowelMovements'];
 const SCALE_WIDTH = 28;
 const PLOT_WIDTH = 560;
-const PLOT_HEIGHT = 40;
-const ROW_HEIGHT = 60;
+const PLOT_HEIGHT = 38;
+const ROW_HEIGHT = 56;
 
 export function reportChart(report: Report): Markup {
   const rowsHeight = CHARTED.length * ROW_HEIGHT;

@@ -6,7 +6,7 @@ export function reportStyle({ width, height }: Paper): Markup {
   return markup`<style>
     @page { size: ${width}pt ${height}pt; margin: ${PAGE_MARGIN}pt; }
     body { margin: 0; color: #111; font: 9pt/1.3 -apple-system, Roboto, Helvetica, sans-serif; }
-    h1 { margin: 0; font-size: 18pt; overflow-wrap: anywhere; }
+    h1 { margin: 0; font-size: 15pt; overflow-wrap: anywhere; }
     h2 { margin: 10pt 0 3pt; font-size: 11pt; break-after: avoid; }
     p { margin: 2pt 0; }
     header { padding-bottom: 4pt; border-bottom: 1.5pt solid #111; }
@@ -15,13 +15,14 @@ export function reportStyle({ width, height }: Paper): Markup {
     thead th { border-bottom: 1pt solid #111; }
     tr { break-inside: avoid; page-break-inside: avoid; }
     th, td {
-      padding: 2pt 6pt 2pt 0; border-bottom: 0.5pt solid #bbb; text-align: left;
+      padding: 1.5pt 6pt 1.5pt 0; border-bottom: 0.5pt solid #bbb; text-align: left;
       vertical-align: top; white-space: pre-wrap; overflow-wrap: anywhere;
     }
-    .first-page { break-after: page; page-break-after: always; }
-    .coverage { display: grid; grid-template-columns: repeat(3, 1fr); gap: 3pt 12pt; }
-    .coverage b { display: block; }
-    .figures th { width: 21%; }
+    .first-page { font-size: 8.5pt; line-height: 1.2; break-after: page; page-break-after: always; }
+    .first-page h2 { margin-top: 8pt; }
+    .coverage { display: grid; grid-template-columns: repeat(3, auto); gap: 2pt 8pt; }
+    .coverage b { margin-right: 4pt; }
+    .figures th { width: 18%; }
     .first-page .name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
     .notes { margin-top: 10pt; padding: 4pt 8pt; border: 0.75pt solid #111; break-inside: avoid; }
     .quiet { color: #555; }

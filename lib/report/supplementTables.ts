@@ -6,7 +6,7 @@ import { markup, type Markup } from './markup';
 import type { Report } from './report';
 
 /** What page 1 has room for. */
-const MOST_SUPPLEMENTS = 4;
+const MOST_SUPPLEMENTS = 3;
 const MOST_DOSES = 3;
 
 export function mostLoggedSupplements(report: Report): Markup {

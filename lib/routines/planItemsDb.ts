@@ -54,8 +54,10 @@ export async function confirmItem(
   today: LocalDate,
 ): Promise<void> {
   const [item] = await selectItems(sql, 'WHERE id = ?', [id]);
-  if (item?.date > today) throw new Refusal('A future item can’t be confirmed.');
-  if (item?.state === 'confirmed') throw new Refusal('This item has been logged already.');
+  // Its plan was changed while the form was open. The entry is still worth keeping.
+  if (!item) return;
+  if (item.date > today) throw new Refusal('A future item can’t be confirmed.');
+  if (item.state === 'confirmed') throw new Refusal('This item has been logged already.');
   await sql.run('UPDATE plan_items SET entry_id = ?, skipped = 0 WHERE id = ?', [entryId, id]);
 }
 
