@@ -3,17 +3,20 @@ import { shiftDate, type DateRange, type LocalDate } from '../time/dates';
 import { instantOf } from '../time/loggedTime';
 import { ENTRY_TYPES, type Entry, type EntryType } from './entry';
 
+/** An entry whose payload is still JSON text. */
+type EntryRow<Type extends EntryType> = Entry<Type> & { payload: string };
+
 async function selectEntries<Type extends EntryType>(
   sql: Sql,
   clauses: string,
   values: SqlValue[],
 ): Promise<Entry<Type>[]> {
-  const rows = await sql.all<{ payload: string }>(
+  const rows = await sql.all<EntryRow<Type>>(
     `SELECT id, child_id AS childId, type, occurred_at AS occurredAt, date, instant, note, payload
      FROM entries ${clauses}`,
     values,
   );
-  return rows.map((row) => Object.assign(row, { payload: JSON.parse(row.payload) }) as Entry<Type>);
+  return rows.map((row) => Object.assign(row, { payload: JSON.parse(row.payload) }));
 }
 
 /** The entries dated in the range, in no promised order. */
