@@ -26,7 +26,7 @@ export const BEHAVIOR_NAMES: Record<BehaviorKind, string> = {
   positive: 'Positive moment',
 };
 
-export const PARTICIPATION_NAMES: Record<Participation, string> = {
+const PARTICIPATION_NAMES: Record<Participation, string> = {
   none: 'No participation',
   partial: 'Partial participation',
   full: 'Full participation',

@@ -34,17 +34,25 @@ export function datesBehindWindows({ from, to }: DateRange, hours: WindowHours):
   return { from: shiftDate(from, -hours / 24 - 3), to: shiftDate(to, 2) };
 }
 
-/** How many of the windows hold at least one source. Both lists are in time order. */
+/**
+ * How many of the windows hold at least one source. Both lists are in time order, and the events
+ * are of one kind, so that either all of them are among the sources or none is.
+ */
 export function countWindows(sources: Source[], windows: Window[]): number {
+  const total = windows.length;
   let count = 0;
   // Every window before this one has been counted or ruled out.
   let next = 0;
   sources.forEach(({ id, instant }, index) => {
-    while (next < windows.length && windows[next].end < instant) next++;
-    for (; next < windows.length && windows[next].start <= instant; next++) {
-      // An event is not in its own window, but another entry of the same minute is.
-      if (windows[next].eventId !== id || sources[index + 1]?.instant === instant) count++;
-    }
+    while (next < total && windows[next].end < instant) next++;
+    const first = next;
+    while (next < total && windows[next].start <= instant) next++;
+    count += next - first;
+
+    // An event is not in its own window, but another entry of the same minute is.
+    const isAloneInOwnWindow =
+      windows[first]?.eventId === id && sources[index + 1]?.instant !== instant;
+    if (isAloneInOwnWindow) count--;
   });
   return count;
 }
