@@ -8,7 +8,7 @@ import {
   supplementSchema,
   withRepeatedItems,
 } from '../../lib/entries/drafts/supplementDraft';
-import { DOSE_UNITS } from '../../lib/entries/entry';
+import { DOSE_UNITS, type Entry } from '../../lib/entries/entry';
 import { entrySummary } from '../../lib/entries/entryWords';
 import { Button, IconButton } from '../Buttons';
 import { ChoiceField } from '../fields/ChoiceFields';
@@ -25,20 +25,27 @@ export function SupplementForm({
   ...shared
 }: EntryFormProps<'supplement'>): ReactNode {
   const { locale } = context;
+  const defaultValues = supplementDraft(start, locale);
   const form = useForm({
-    defaultValues: supplementDraft(start, locale),
+    defaultValues,
     resolver: zodResolver(supplementSchema(context)),
   });
   const rows = useFieldArray({ control: form.control, name: 'items' });
+
+  // A chip adds to what the caregiver entered, but replaces what a routine filled in.
+  function repeat({ payload }: Entry<'supplement'>): void {
+    const current = form.getValues('items');
+    const isUntouched = JSON.stringify(current) === JSON.stringify(defaultValues.items);
+    rows.replace(withRepeatedItems(isUntouched ? [] : current, payload.items, locale));
+  }
+
   return (
     <EntryForm {...shared} form={form}>
       {!shared.entry && (
         <RepeatChips
           recent={recent.filter((entry) => entry.type === 'supplement')}
           labelOf={(entry) => entrySummary(entry, locale)}
-          onRepeat={({ payload }) =>
-            rows.replace(withRepeatedItems(form.getValues('items'), payload.items, locale))
-          }
+          onRepeat={repeat}
         />
       )}
       {rows.fields.map(({ id }, index) => (

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { activity, meal, SAT, supplement, time } from '../builders';
+import { activity, meal, plan, SAT, supplement, time } from '../builders';
 import { choose, openApp, openTab, press, save, shown, type } from './driver';
 
 async function lastSaved(phone) {
@@ -42,6 +42,33 @@ test.each([
   expect(await lastSaved(phone)).toMatchObject({
     occurredAt: time('Sun 12:00'),
     payload: earlier.payload,
+  });
+});
+
+describe('a supplement chip', () => {
+  const entries = [supplement({ name: 'Zinc' }), supplement({ name: 'Iron' })];
+
+  function namesOnForm() {
+    return screen.getAllByLabelText('Name').map((field) => field.props.value);
+  }
+
+  test('adds to another', async () => {
+    await openApp({ entries });
+    await press('Add supplement');
+
+    await press('Zinc');
+    await press('Iron');
+
+    expect(namesOnForm()).toEqual(['Zinc', 'Iron']);
+  });
+
+  test('replaces what a routine filled in', async () => {
+    await openApp({ entries, plans: [plan()] });
+    await press('Evening supplement');
+
+    await press('Zinc');
+
+    expect(namesOnForm()).toEqual(['Zinc']);
   });
 });
 

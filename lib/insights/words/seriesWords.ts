@@ -80,7 +80,7 @@ function readingSentence(
     case 'notRecorded':
       return isExplained
         ? 'Not recorded.'
-        : `Not recorded: the log has nothing on ${MEASURE_WORDS[measure.kind].basis} that day.`;
+        : `Not recorded. The log has nothing on ${MEASURE_WORDS[measure.kind].basis} that day.`;
   }
 }
 
