@@ -4,6 +4,7 @@ import { ONE_TO_FIVE, PARTICIPATIONS, type OneToFive, type Participation } from 
 import {
   durationField,
   sharedFields,
+  asEntry,
   type CheckedEntry,
   type DraftContext,
   type DraftStart,
@@ -45,7 +46,5 @@ export function activitySchema(context: DraftContext): z.ZodType<CheckedEntry, A
       rating: z.literal(ONE_TO_FIVE).nullable(),
       howItWent: optionalText,
     })
-    .transform(({ time, note, ...payload }): CheckedEntry => ({
-      content: { type: 'activity', occurredAt: time, note, payload },
-    }));
+    .transform((fields) => asEntry('activity', fields));
 }

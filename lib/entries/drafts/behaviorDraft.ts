@@ -3,6 +3,7 @@ import { optionalText, requiredChoice } from '../../text/fields';
 import { BEHAVIOR_KINDS, ONE_TO_FIVE, type BehaviorKind, type OneToFive } from '../entry';
 import {
   sharedFields,
+  asEntry,
   type CheckedEntry,
   type DraftContext,
   type DraftStart,
@@ -39,7 +40,5 @@ export function behaviorSchema(context: DraftContext): z.ZodType<CheckedEntry, B
       tried: optionalText,
       outcome: optionalText,
     })
-    .transform(({ time, note, ...payload }): CheckedEntry => ({
-      content: { type: 'behavior', occurredAt: time, note, payload },
-    }));
+    .transform((fields) => asEntry('behavior', fields));
 }

@@ -3,6 +3,7 @@ import { optionalText, requiredChoice } from '../../text/fields';
 import { BRISTOL_TYPES, STOOL_COLORS, type BristolType, type StoolColor } from '../entry';
 import {
   sharedFields,
+  asEntry,
   type CheckedEntry,
   type DraftContext,
   type DraftStart,
@@ -33,7 +34,5 @@ export function bowelSchema(context: DraftContext): z.ZodType<CheckedEntry, Bowe
       color: requiredChoice(STOOL_COLORS, 'Choose a color.'),
       observations: optionalText,
     })
-    .transform(({ time, note, ...payload }): CheckedEntry => ({
-      content: { type: 'bowel', occurredAt: time, note, payload },
-    }));
+    .transform((fields) => asEntry('bowel', fields));
 }

@@ -46,6 +46,22 @@ export function sharedFields({ now }: DraftContext): SharedFields {
   return { time: optionalTime.pipe(pastTime), note: optionalText };
 }
 
+/** Whatever is not one of the shared fields is the entry's payload. */
+export function asEntry<
+  Type extends EntryType,
+  Fields extends { time: LoggedTime; note: string | null },
+>(
+  type: Type,
+  { time, note, ...payload }: Fields,
+): {
+  content: Omit<EntryContent, 'type' | 'payload'> & {
+    type: Type;
+    payload: Omit<Fields, keyof SharedDraft>;
+  };
+} {
+  return { content: { type, occurredAt: time, note, payload } };
+}
+
 export function durationField(locale: Locale): z.ZodType<number, string> {
   const outOfRange = `Enter from 1 to ${MAX_DURATION_MINUTES} minutes.`;
   const limits = z

@@ -6,6 +6,7 @@ import { formatNumber } from '../../text/numbers';
 import { DOSE_UNITS, type DoseUnit, type SupplementItem } from '../entry';
 import {
   sharedFields,
+  asEntry,
   type CheckedEntry,
   type DraftContext,
   type DraftStart,
@@ -62,7 +63,5 @@ export function supplementSchema(context: DraftContext): z.ZodType<CheckedEntry,
   });
   return z
     .object({ ...sharedFields(context), items: z.array(item).min(1) })
-    .transform(({ time, note, ...payload }): CheckedEntry => ({
-      content: { type: 'supplement', occurredAt: time, note, payload },
-    }));
+    .transform((fields) => asEntry('supplement', fields));
 }
