@@ -22,6 +22,7 @@ const ABOVE_LIB = ['app', 'components', 'constants', 'hooks', 'modules'];
 module.exports = defineConfig([
   expo,
   { ignores: ['dist', 'test-results', '**/.expo', 'android', 'ios'] },
+  { rules: { curly: ['error', 'multi-line'] } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -22,8 +22,9 @@ export function createFakeReminders(permission: Permission) {
     },
     schedule: async (reminder: Reminder) => {
       const others = fake.pending.filter(({ id }) => id !== reminder.id);
-      if (others.length >= SYSTEM_LIMIT)
+      if (others.length >= SYSTEM_LIMIT) {
         throw new Error(`Over ${SYSTEM_LIMIT} pending notifications`);
+      }
       fake.pending = [...others, reminder];
     },
     cancel: async (ids: string[]) => {

@@ -16,9 +16,10 @@ export function StoreMessage({
 }: {
   request: { isError: boolean; data?: StoreOutcome };
 }): ReactNode {
-  if (request.isError)
+  if (request.isError) {
     return (
       <Failure message="The store couldn’t finish that. Check your connection and try again." />
     );
+  }
   return request.data && <AppText role="alert">{MESSAGES[request.data]}</AppText>;
 }

@@ -70,11 +70,12 @@ function nightBefore(around: Clock, dice: Dice): EntryContent[] {
   const wakeTime = around(dice.pick([5.5, 6, 6.5]));
   if (dice.chance(0.15)) return [];
   if (dice.chance(0.12)) return [sleep(bedtime, around(-1)), sleep(around(0.25), wakeTime)];
-  if (dice.chance(0.35))
+  if (dice.chance(0.35)) {
     return [
       sleep(bedtime, wakeTime, {
         nightWakes: [{ at: around(2), minutes: dice.pick([10, 20, 40]) }],
       }),
     ];
+  }
   return [sleep(bedtime, wakeTime, { sleptThrough: dice.chance(0.7) })];
 }

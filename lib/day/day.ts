@@ -41,8 +41,9 @@ export function loggedSoFar(today: DayLog, type: EntryType): string {
   if (type === 'sleep') {
     const sleeps = inTimeOrder(today.entries).filter((entry) => entry.type === 'sleep');
     const lastNight = nightsOf(sleeps).find((night) => night.date === today.date);
-    if (lastNight)
+    if (lastNight) {
       return lastNight.minutes === null ? 'In progress' : formatDuration(lastNight.minutes);
+    }
   }
   const count = entriesTouching(today, today.date).filter((entry) => entry.type === type).length;
   return count === 0 ? 'Not recorded' : `${count} logged`;

@@ -16,12 +16,13 @@ export function tallyParts({ present, recorded, total }: Tally, width: number): 
     { state: 'noneLogged', count: recorded - present },
     { state: 'notRecorded', count: total - recorded },
   ];
-  if (total > MOST_DRAWN_SINGLY)
+  if (total > MOST_DRAWN_SINGLY) {
     return layOut(
       shares.filter((share) => share.count > 0),
       total,
       width,
     );
+  }
   return evenParts(
     shares.flatMap(({ state, count }) => Array<State>(count).fill(state)),
     width,

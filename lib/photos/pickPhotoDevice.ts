@@ -10,8 +10,9 @@ export async function pickPhoto(
   source: PhotoSource,
   discard: Photos['discard'],
 ): Promise<PickedPhoto> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
     return { kind: 'refused' };
+  }
 
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const result = await launch({ mediaTypes: ['images'] });

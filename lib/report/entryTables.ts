@@ -104,8 +104,9 @@ function table<Row extends Entry>(
   ownColumns: Column<Row>[],
   locale: Locale,
 ): Markup {
-  if (entries.length === 0)
+  if (entries.length === 0) {
     return markup`<h2>${title}</h2><p>Not recorded on any of these days.</p>`;
+  }
 
   const columns: Column<Row>[] = [
     { title: 'Time', width: 10, cell: (entry) => formatTime(entry.occurredAt, locale) },

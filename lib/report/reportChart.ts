@@ -29,8 +29,9 @@ export function reportChart(report: Report): Markup {
 
 function chartRow({ log, axis, sections }: Report, kind: MeasureKind): Markup {
   const title = markup`<text y="10" font-weight="bold">${measureLabel(measure(kind))}</text>`;
-  if (!sections.includes(MEASURES[kind].type))
+  if (!sections.includes(MEASURES[kind].type)) {
     return markup`${title}<text y="30">Not included</text>`;
+  }
 
   const series = buildSeries(log, measure(kind), axis);
   return markup`${title}

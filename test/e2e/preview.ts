@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
-/** Opens the preview on first run, and fails the test on a console error or a request to another host. */
+/** First run, at noon on 10 May 2026. A console error or a request to another host fails the test. */
 export const test = base.extend({
   page: async ({ page, context, baseURL }, run) => {
     const faults: string[] = [];
@@ -11,6 +11,7 @@ export const test = base.extend({
       if (protocol !== 'data:' && origin !== baseURL) faults.push(`A request to ${origin}`);
     });
 
+    await page.clock.setSystemTime(new Date(2026, 4, 10, 12));
     await page.goto('/');
     await page.getByRole('button', { name: 'Get started' }).waitFor();
     await run(page);

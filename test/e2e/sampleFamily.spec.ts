@@ -1,11 +1,7 @@
 import { expect } from '@playwright/test';
 import { loadMadeUp, press, test } from './preview';
 
-test.beforeEach(async ({ page }) => {
-  await page.clock.setSystemTime(new Date(2026, 4, 10, 12));
-  await page.reload();
-  await loadMadeUp(page);
-});
+test.beforeEach(({ page }) => loadMadeUp(page));
 
 test('a real drag skips an item', async ({ page }) => {
   const { y } = await page.getByText('Evening supplement').boundingBox();

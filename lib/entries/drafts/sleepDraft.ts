@@ -102,8 +102,9 @@ export function sleepSchema({ now, locale }: DraftContext): z.ZodType<CheckedSle
           sleptThrough,
           observation,
         };
-        for (const problem of sleepProblems(payload, now()))
+        for (const problem of sleepProblems(payload, now())) {
           context.addIssue({ code: 'custom', ...problem });
+        }
         return { content: { type: 'sleep', occurredAt: bedtime, note, payload } };
       },
     );
