@@ -186,3 +186,18 @@ test.each([
   await shown('Latest');
   expect(await phone.storedEntries()).toEqual([{ ...entry, note: 'Added later' }]);
 });
+
+test.each([
+  ['intensity', episode({ intensity: 4 }), 'Challenging', () => choose('4')],
+  ['photoFile', meal({ photoFile: 'a.jpg' }), 'Lunch', () => press('Remove photo')],
+  ['wakeTime', night('Sat 21:00', 'Sun 07:00'), 'Night', () => press('Clear wake time')],
+])('a saved %s can be made blank again', async (field, entry, title, clear) => {
+  const phone = await openApp({ entries: [entry] });
+  await press(title);
+
+  await clear();
+  await save();
+
+  await shown('Add an entry');
+  expect((await phone.storedEntries())[0].payload[field]).toBeNull();
+});
