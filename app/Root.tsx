@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAppState } from '../hooks/useAppState';
-import { useChangeSettings } from '../hooks/useChildActions';
+import { useChangeSettings } from '../hooks/useChangeSettings';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { Navigator } from './Navigator';
 import { WelcomeScreen } from './WelcomeScreen';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { childColors, colors, sizes } from '../constants/theme';
 import { useActiveChild, useChildren } from '../hooks/useAppState';
-import { useChangeSettings } from '../hooks/useChildActions';
+import { useChangeSettings } from '../hooks/useChangeSettings';
 import { useNavigator } from '../hooks/useNavigator';
 import type { Child } from '../lib/children/child';
 import { AppText } from './AppText';

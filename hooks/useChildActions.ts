@@ -1,23 +1,12 @@
 import type { ChildProfile } from '../lib/children/child';
 import { deleteChildRows, listChildren, writeChild } from '../lib/children/childrenDb';
 import { eraseLeftovers } from '../lib/children/erase';
-import { bestEffort } from '../lib/storage/bestEffort';
 import type { Sql } from '../lib/storage/database';
-import { FIRST_RUN_SETTINGS, writeSettings, type Settings } from '../lib/storage/settings';
+import { FIRST_RUN_SETTINGS } from '../lib/storage/settings';
 import { useAppStore } from './useAppState';
+import { useChangeSettings } from './useChangeSettings';
 import { useLogChanged } from './useLog';
 import { useServices } from './useServices';
-
-/** Takes effect at once. If it cannot be stored, the next launch opens on another child at worst. */
-export function useChangeSettings(): (change: Partial<Settings>) => void {
-  const services = useServices();
-  const store = useAppStore();
-  return (change) => {
-    const settings = { ...store.getState().settings, ...change };
-    store.setState({ settings });
-    void bestEffort(writeSettings(services.settings, settings));
-  };
-}
 
 type ChildActions = {
   save: (profile: ChildProfile, id?: string) => Promise<void>;

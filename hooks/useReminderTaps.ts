@@ -6,7 +6,7 @@ import type { PlanItem } from '../lib/routines/planItem';
 import type { ReminderTarget } from '../lib/routines/reminders';
 import { bestEffort } from '../lib/storage/bestEffort';
 import { dateAt } from '../lib/time/dates';
-import { useChangeSettings } from './useChildActions';
+import { useChangeSettings } from './useChangeSettings';
 import type { Routes } from './useNavigator';
 import { useServices } from './useServices';
 

@@ -24,7 +24,7 @@ export function sleepMinutes({ bedtime, wakeTime, nightWakes }: Sleep): number |
 }
 
 /** A sleep in progress is taken to last as long as any sleep may. */
-export function sleepEnd({ bedtime, wakeTime }: Pick<Sleep, 'bedtime' | 'wakeTime'>): number {
+export function sleepEnd({ bedtime, wakeTime }: Sleep): number {
   return wakeTime === null ? instantOf(bedtime) + MAX_SLEEP_HOURS * HOUR : instantOf(wakeTime);
 }
 

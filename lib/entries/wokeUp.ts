@@ -1,7 +1,7 @@
 import { loggedTimeAt } from '../time/loggedTime';
-import { draftOfTime } from '../time/timeDraft';
 import type { DraftStart } from './drafts/draft';
 import { sleepProblems } from './drafts/sleepProblems';
+import { startOfEntry } from './drafts/starts';
 import type { Entry } from './entry';
 import { looksLikeNap, type Sleep } from './sleep';
 
@@ -13,13 +13,9 @@ export function endSleep(entry: Entry<'sleep'>, now: number): Entry<'sleep'> | n
 }
 
 export function startOfEndedSleep(entry: Entry<'sleep'>, now: number): DraftStart<'sleep'> {
-  const payload = { ...entry.payload, wakeTime: loggedTimeAt(now) };
-  return {
-    type: 'sleep',
-    time: draftOfTime(entry.occurredAt),
-    note: entry.note ?? '',
-    payload: outgrewPreset(payload) ? { ...payload, isNap: undefined } : payload,
-  };
+  const ended = { ...entry.payload, wakeTime: loggedTimeAt(now) };
+  const payload = outgrewPreset(ended) ? { ...ended, isNap: undefined } : ended;
+  return { ...startOfEntry(entry), type: 'sleep', payload };
 }
 
 /** A 17:30 bedtime is preset to Nap, and should not become a 13-hour nap by morning. */

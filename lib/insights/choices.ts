@@ -1,4 +1,5 @@
 import { compareNames } from '../text/names';
+import { ENOUGH_DAYS } from './comparison';
 import type { Source } from './evidence';
 import type { Log } from './log';
 import {
@@ -23,8 +24,6 @@ const OUTCOMES_TO_OPEN_ON: MeasureKind[] = [
   'bowelMovements',
   'positiveMoments',
 ];
-
-const ENOUGH_DAYS = 5;
 
 /** Every unnamed measure, and each of the child's own names that turns up on the axis. */
 export function listChoices(log: Log, { dates }: Axis): Choice[] {

@@ -6,6 +6,9 @@ import type { Series } from './series';
 /** Keeps a day whose intensity equals the mean from landing over it by a rounding error. */
 const ROUNDING_ERROR = 1e-9;
 
+/** An average of fewer days than this is marked "Few days". */
+export const ENOUGH_DAYS = 5;
+
 export type Side = { days: number; outcome: Average | null };
 
 export type Comparison = {

@@ -1,4 +1,4 @@
-import type { Entry } from '../entries/entry';
+import { inTimeOrder, type Entry } from '../entries/entry';
 import { sleepDate, sleepEnd, sleepMinutes } from '../entries/sleep';
 import type { LocalDate } from '../time/dates';
 import { instantOf } from '../time/loggedTime';
@@ -20,12 +20,12 @@ export type SleepPeriod = {
 export function nightsOf(sleeps: Entry<'sleep'>[]): SleepPeriod[] {
   const pieces = sleeps.filter((sleep) => !sleep.payload.isNap);
   const byMorning = groupBy(pieces, (piece) => sleepDate(piece.payload));
-  return inEndOrder([...byMorning].map(([date, night]) => periodOf(date, night)));
+  return inTimeOrder([...byMorning].map(([date, night]) => periodOf(date, night)));
 }
 
 export function napsOf(sleeps: Entry<'sleep'>[]): SleepPeriod[] {
   const naps = sleeps.filter((sleep) => sleep.payload.isNap);
-  return inEndOrder(naps.map((nap) => periodOf(nap.date, [nap])));
+  return inTimeOrder(naps.map((nap) => periodOf(nap.date, [nap])));
 }
 
 /** When each listed waking, and each break between two pieces, began. */
@@ -48,8 +48,4 @@ function periodOf(date: LocalDate, pieces: Entry<'sleep'>[]): SleepPeriod {
     pieces,
     minutes: isFinished ? sum(totals) : null,
   };
-}
-
-function inEndOrder(periods: SleepPeriod[]): SleepPeriod[] {
-  return periods.sort((first, second) => first.instant - second.instant);
 }

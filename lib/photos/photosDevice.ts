@@ -3,7 +3,7 @@ import { deleteIfPresent } from '../storage/filesDevice';
 import type { Photos } from './photos';
 import { pickPhoto } from './pickPhotoDevice';
 
-/** plugins/withPhotosOutOfCloudBackup.js names this folder too. */
+/** The files in plugins/backupRules name this folder too. */
 const PHOTO_FOLDER = 'photos';
 /** Where expo-image-picker and expo-image-manipulator leave their copies. */
 const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];

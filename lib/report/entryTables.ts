@@ -3,6 +3,7 @@ import { entryTitle, formatDose, sleepTotal } from '../entries/entryWords';
 import type { Sleep } from '../entries/sleep';
 import { groupBy } from '../insights/groupBy';
 import { stateOf } from '../insights/reading';
+import { NEVER_RECORDED } from '../insights/words/seriesWords';
 import type { Locale } from '../text/locale';
 import { capitalized, dotted } from '../text/phrases';
 import { formatDate, formatDuration, formatTime } from '../time/timeWords';
@@ -105,7 +106,7 @@ function table<Row extends Entry>(
   locale: Locale,
 ): Markup {
   if (entries.length === 0) {
-    return markup`<h2>${title}</h2><p>Not recorded on any of these days.</p>`;
+    return markup`<h2>${title}</h2><p>${NEVER_RECORDED}</p>`;
   }
 
   const columns: Column<Row>[] = [

@@ -1,5 +1,6 @@
 import { formatDose } from '../entries/entryWords';
 import { groupBy } from '../insights/groupBy';
+import { NEVER_RECORDED } from '../insights/words/seriesWords';
 import { compareNames, nameKey } from '../text/names';
 import { counted } from '../text/phrases';
 import { markup, type Markup } from './markup';
@@ -11,7 +12,7 @@ const MOST_DOSES = 3;
 
 export function mostLoggedSupplements(report: Report): Markup {
   const uses = supplementUses(report);
-  if (uses.length === 0) return markup`<p>Not recorded on any of these days.</p>`;
+  if (uses.length === 0) return markup`<p>${NEVER_RECORDED}</p>`;
 
   const shown = uses
     .slice(0, MOST_SUPPLEMENTS)

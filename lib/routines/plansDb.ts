@@ -12,7 +12,7 @@ async function selectPlans(sql: Sql, where: string, values: SqlValue[]): Promise
     `SELECT id, child_id AS childId, title, entry_type AS entryType, time_of_day AS timeOfDay,
        weekdays, reminder_on AS reminderOn, reminder_lead_min AS reminderLeadMin, active,
        applies_from AS appliesFrom
-     FROM plans WHERE ${where} ORDER BY time_of_day, rowid`,
+     FROM plans ${where} ORDER BY time_of_day, rowid`,
     values,
   );
   return rows.map((row) => ({
@@ -24,12 +24,11 @@ async function selectPlans(sql: Sql, where: string, values: SqlValue[]): Promise
 }
 
 export function listPlans(sql: Sql, childId: string): Promise<Plan[]> {
-  return selectPlans(sql, 'child_id = ?', [childId]);
+  return selectPlans(sql, 'WHERE child_id = ?', [childId]);
 }
 
-/** Of every child. */
-export function listPlansWithReminders(sql: Sql): Promise<Plan[]> {
-  return selectPlans(sql, 'reminder_on AND active', []);
+export function listEveryChildsPlans(sql: Sql): Promise<Plan[]> {
+  return selectPlans(sql, '', []);
 }
 
 export function writePlan(sql: Sql, plan: Plan): Promise<void> {

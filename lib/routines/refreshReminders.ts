@@ -4,7 +4,7 @@ import type { Storage } from '../storage/database';
 import { createQueue } from '../storage/queue';
 import { dueReminders, reminderDates } from './dueReminders';
 import { listAnsweredItems } from './planItemsDb';
-import { listPlansWithReminders } from './plansDb';
+import { listEveryChildsPlans } from './plansDb';
 import type { Reminder, Reminders } from './reminders';
 import { addReminderIds, listReminderIds, removeReminderIds } from './remindersDb';
 
@@ -34,7 +34,7 @@ export function refreshReminders(services: ReminderServices): Promise<void> {
 
 async function readDueReminders({ database, now }: Storage): Promise<Reminder[]> {
   const children = await listChildren(database);
-  const plans = await listPlansWithReminders(database);
+  const plans = await listEveryChildsPlans(database);
   const answered = await listAnsweredItems(database, reminderDates(now()));
   return dueReminders({ children, plans, answered }, now());
 }

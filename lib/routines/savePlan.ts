@@ -5,20 +5,19 @@ import { deletePendingItems } from './planItemsDb';
 import { deletePlanRow, writePlan } from './plansDb';
 
 /** Pending items from today on are dropped, to be made afresh when their date is next opened. */
-export async function savePlan(
+export function savePlan(
   { database, now, newId }: Storage,
   childId: string,
   fields: PlanFields,
   previous?: Plan,
-): Promise<Plan> {
+): Promise<void> {
   const today = dateAt(now());
   const appliesFrom = previous && hasSameSchedule(previous, fields) ? previous.appliesFrom : today;
   const plan = { ...fields, id: previous?.id ?? newId(), childId, appliesFrom };
-  await database.transaction(async (transaction) => {
+  return database.transaction(async (transaction) => {
     await deletePendingItems(transaction, plan.id, today);
     await writePlan(transaction, plan);
   });
-  return plan;
 }
 
 export function deletePlan({ database, now }: Storage, planId: string): Promise<void> {

@@ -178,6 +178,22 @@ describe('Event review', () => {
 });
 
 describe('Repeated events', () => {
+  test('draws a listed, an unlisted and an unrecorded window as three shapes', async () => {
+    const meals = [
+      meal({ at: 'Mon 12:00', ingredients: ['milk'] }),
+      meal({ at: 'Wed 12:00', ingredients: ['rice'] }),
+    ];
+    const episodes = ['Mon 15:00', 'Wed 15:00', 'Fri 15:00'].map((at) => episode({ at }));
+    await openSubscribed({ entries: [...meals, ...episodes] });
+
+    await openInsight('Repeated events');
+
+    const bar = within(await screen.findByTestId('count of milk'));
+    expect(['filled', 'hollow', 'hatching'].map((mark) => bar.getAllByTestId(mark).length)).toEqual(
+      [1, 1, 1],
+    );
+  });
+
   test('says how many episodes an intensity filter left out', async () => {
     await openSubscribed({ entries: [episode({ intensity: 5 }), episode(), episode()] });
     await openInsight('Repeated events');

@@ -1,10 +1,8 @@
 import type { Locale } from '../../text/locale';
 import { capitalized, counted } from '../../text/phrases';
-import type { Comparison, Side } from '../comparison';
+import { ENOUGH_DAYS, type Comparison, type Side } from '../comparison';
 import { MEASURES, type Measure } from '../measures';
 import { formatAmount, meanWords, MEASURE_WORDS, measureLabel } from './measureWords';
-
-const FEW_DAYS = 5;
 
 export type SideWords = {
   title: string;
@@ -86,7 +84,7 @@ function sideWords(title: string, side: Side, outcome: Measure, locale: Locale):
     title,
     mean: side.outcome && meanWords(outcome, side.outcome.mean, locale),
     base: `${capitalized(MEASURE_WORDS[outcome.kind].basis)} recorded on ${recordedDays} of ${counted(side.days, 'day')}.`,
-    hasFewDays: recordedDays > 0 && recordedDays < FEW_DAYS,
+    hasFewDays: recordedDays > 0 && recordedDays < ENOUGH_DAYS,
   };
 }
 

@@ -10,6 +10,8 @@ import {
   measureLabel,
 } from './measureWords';
 
+export const NEVER_RECORDED = 'Not recorded on any of these days.';
+
 export const TODAY_NOTE =
   'Today is still being logged, so it stays out of averages and comparisons.';
 
@@ -38,7 +40,7 @@ export function spokenChart(series: Series, locale: Locale): string {
 }
 
 function averageSentence({ measure, average, recordedDays }: Series, locale: Locale): string {
-  if (recordedDays === 0) return 'Not recorded on any of these days.';
+  if (recordedDays === 0) return NEVER_RECORDED;
   if (!average) return 'Recorded only today, so there is no average yet.';
 
   const { figure, unit } = meanWords(measure, average.mean, locale);
