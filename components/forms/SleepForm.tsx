@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { TYPE_LOOKS } from '../../constants/looks';
 import { colors } from '../../constants/theme';
 import { useToday } from '../../hooks/useAppState';
@@ -57,8 +57,10 @@ export function SleepForm({ start, context, request, entry }: EntryFormProps<'sl
 type TimesProps = { context: DraftContext; onKindChosen: (isNap: boolean) => void };
 
 function SleepTimes({ context, onKindChosen }: TimesProps): ReactNode {
-  const draft = useWatch<SleepDraft>() as SleepDraft;
-  const { field: chosenKind } = useController<SleepDraft, 'isNap'>({ name: 'isNap' });
+  const { control } = useFormContext<SleepDraft>();
+  const [time, wakeTime, wakings] = useWatch({ control, name: ['time', 'wakeTime', 'wakings'] });
+  const { field: chosenKind } = useController({ control, name: 'isNap' });
+  const draft = { time, wakeTime, wakings, isNap: chosenKind.value };
   const isNap = isDraftANap(draft);
   return (
     <>
@@ -75,7 +77,7 @@ function SleepTimes({ context, onKindChosen }: TimesProps): ReactNode {
         />
         <DateAndTimeField name="time" label="Bedtime" affects={['wakeTime', 'wakings']} />
         <DateAndTimeField name="wakeTime" label="Wake time" affects={['wakings']} optional />
-        {draft.wakeTime.clock === null && (
+        {wakeTime.clock === null && (
           <AppText variant="quiet">Still asleep? Leave the wake time blank.</AppText>
         )}
       </Section>

@@ -5,7 +5,7 @@ import { TYPE_NAMES } from '../../lib/entries/entryWords';
 import type { Choice } from '../../lib/insights/choices';
 import { measureKey, MEASURES, type Measure } from '../../lib/insights/measures';
 import { measureLabel } from '../../lib/insights/words/measureWords';
-import { matchesSearch } from '../../lib/text/names';
+import { searchFor } from '../../lib/text/names';
 import { counted } from '../../lib/text/phrases';
 import { AppText } from '../AppText';
 import { Input } from '../Input';
@@ -24,7 +24,8 @@ type Props = {
 
 export function MeasurePicker({ title, choices, current, onPick, onClose }: Props): ReactNode {
   const [search, setSearch] = useState('');
-  const found = choices.filter(({ measure }) => matchesSearch(measureLabel(measure), search));
+  const matches = searchFor(search);
+  const found = choices.filter(({ measure }) => matches(measureLabel(measure)));
   const sections = ENTRY_TYPES.map((type) => ({
     key: type,
     heading: { ...TYPE_LOOKS[type], title: TYPE_NAMES[type].many },

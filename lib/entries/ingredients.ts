@@ -1,4 +1,4 @@
-import { distinctByName, matchesSearch, nameKey, tidyName } from '../text/names';
+import { distinctByName, nameKey, searchFor, tidyName } from '../text/names';
 
 // A comma between two digits is a decimal mark, as in "milk 1,5".
 const SEPARATOR = /(?<!\d),|,(?!\d)|[;\n，、]/;
@@ -17,6 +17,7 @@ export function isReadyForChips(typed: string): boolean {
 export function suggestIngredients(known: string[], listed: string[], typed: string): string[] {
   const listedKeys = new Set(listed.map(nameKey));
   return known
-    .filter((name) => !listedKeys.has(nameKey(name)) && matchesSearch(name, typed))
+    .filter(searchFor(typed))
+    .filter((name) => !listedKeys.has(nameKey(name)))
     .slice(0, MAX_SUGGESTIONS);
 }

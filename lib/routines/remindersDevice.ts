@@ -18,6 +18,14 @@ export function createDeviceReminders(): Reminders {
     }),
   });
 
+  let hasChannel = false;
+
+  /** Android prompts for permission only once a channel exists, and a restored phone has none. */
+  async function ensureChannel(): Promise<void> {
+    if (!hasChannel) await createChannel();
+    hasChannel = true;
+  }
+
   return {
     getPermission: async () => {
       // A fresh Android install reads "denied", and differs from a refusal only by `canAskAgain`.
@@ -26,12 +34,12 @@ export function createDeviceReminders(): Reminders {
       return canAskAgain ? 'notAsked' : 'denied';
     },
     requestPermission: async (): Promise<Permission> => {
-      await createChannel();
+      await ensureChannel();
       const { status } = await Notifications.requestPermissionsAsync();
       return status === 'granted' ? 'granted' : 'denied';
     },
     schedule: async ({ id, instant, title, body, target }) => {
-      await createChannel();
+      await ensureChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: target ?? {} },
@@ -57,7 +65,6 @@ export function createDeviceReminders(): Reminders {
   };
 }
 
-/** Android prompts for permission only once a channel exists, and a restored phone has none. */
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

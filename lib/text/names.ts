@@ -17,8 +17,9 @@ export function distinctByName<Item>(items: Item[], nameOf: (item: Item) => stri
   return [...firstByKey.values()];
 }
 
-export function matchesSearch(name: string, search: string): boolean {
-  return nameKey(name).includes(nameKey(search));
+export function searchFor(typed: string): (name: string) => boolean {
+  const wanted = nameKey(typed);
+  return (name) => nameKey(name).includes(wanted);
 }
 
 export const compareNames: (first: string, second: string) => number = new Intl.Collator('en')

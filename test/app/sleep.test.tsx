@@ -26,6 +26,19 @@ test('the total runs as the times are picked', async () => {
   expect(await shown('Total 9 h 45 min')).toBeVisible();
 });
 
+test('the total follows a waking as it is added and removed', async () => {
+  await openApp({ now: 'Sun 07:10' });
+  await pickSleep('21:00', '07:00');
+
+  await press('Add a waking');
+  await type('Woke at', '01:15');
+  await type('Minutes awake', '20');
+  expect(await shown('Total 9 h 40 min')).toBeVisible();
+
+  await press('Remove waking 1');
+  expect(await shown('Total 10 h')).toBeVisible();
+});
+
 test('a short afternoon sleep is preset to Nap', async () => {
   await openApp({ now: 'Sun 15:00' });
 

@@ -55,15 +55,18 @@ export function sleepDraft(
   };
 }
 
-export function isDraftANap({ isNap, time, wakeTime }: SleepDraft): boolean {
+type DraftTimes = Pick<SleepDraft, 'time' | 'wakeTime' | 'wakings' | 'isNap'>;
+
+export function isDraftANap({ isNap, time, wakeTime }: DraftTimes): boolean {
   const bedtime = resolveDraft(time);
   return isNap ?? (bedtime !== null && looksLikeNap(bedtime, resolveDraft(wakeTime)));
 }
 
 /** Null until the times make a sleep. A waking that is half filled in is passed over. */
-export function runningTotal(draft: SleepDraft, context: DraftContext): string | null {
+export function runningTotal(draft: DraftTimes, context: DraftContext): string | null {
   const wakings = draft.wakings.filter(({ clock, minutes }) => clock && minutes);
-  const sleep = sleepSchema(context).safeParse({ ...draft, wakings }).data?.content.payload;
+  const timesAlone = { ...draft, wakings, sleptThrough: false, observation: '', note: '' };
+  const sleep = sleepSchema(context).safeParse(timesAlone).data?.content.payload;
   if (!sleep) return null;
   return sleep.wakeTime ? `Total ${sleepTotal(sleep)}` : sleepTotal(sleep);
 }
